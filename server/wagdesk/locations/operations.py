@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from werkzeug.security import generate_password_hash
+
+from wagdesk.core.database import db
+from wagdesk.core.errors import NotFoundError
+from wagdesk.core.records import insert_record
+from wagdesk.locations.models import Location
+
+
+def list_locations() -> list[Location]:
+    return list(db.session.scalars(select(Location).order_by(Location.name)))
+
+
+def get_location(location_id: UUID) -> Location:
+    location = db.session.get(Location, location_id)
+    if location is None:
+        raise NotFoundError
+    return location
+
+
+def create_location(name: str, timezone: str, currency: str, country: str, admin_pin: str) -> Location:
+    return insert_record(
+        Location(
+            name=name,
+            timezone=timezone,
+            currency=currency,
+            country=country,
+            admin_pin_hash=generate_password_hash(admin_pin),
+        )
+    )
+
+
+def lock_schedule(location: Location) -> None:
+    """Serialize the location's schedule writes until the transaction ends.
+
+    Without it, two requests read the same free slot and both book it. Take this lock before
+    reading what the write depends on, and before any row lock, so that locks have one order.
+    """
+    db.session.execute(select(Location.id).where(Location.id == location.id).with_for_update(key_share=True))

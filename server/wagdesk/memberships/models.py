@@ -1,0 +1,44 @@
+from datetime import date
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, and_, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from wagdesk.catalog.models import MembershipPlan
+from wagdesk.core.database import LocationRecord
+from wagdesk.pets.models import Pet
+
+
+class MembershipStatus(StrEnum):
+    ACTIVE = "active"
+    EXPIRED = "expired"
+    CANCELLED = "cancelled"
+
+
+class Membership(LocationRecord):
+    __tablename__ = "memberships"
+    __table_args__ = (
+        Index(
+            "uq_memberships_active",
+            "pet_id",
+            "plan_id",
+            unique=True,
+            postgresql_where=text("status = 'active'"),
+        ),
+        CheckConstraint("ends_on >= starts_on", name="period_not_negative"),
+    )
+
+    plan_id: Mapped[UUID] = mapped_column(ForeignKey("membership_plans.id"))
+    pet_id: Mapped[UUID] = mapped_column(ForeignKey("pets.id"), index=True)
+    starts_on: Mapped[date]
+    ends_on: Mapped[date]
+    status: Mapped[MembershipStatus] = mapped_column(default=MembershipStatus.ACTIVE)
+
+    plan: Mapped[MembershipPlan] = relationship()
+    pet: Mapped[Pet] = relationship()
+
+    @classmethod
+    def filter_valid_on(cls, day: date) -> ColumnElement[bool]:
+        """Match the memberships valid on `day`. It reads the dates, so a late expiry job extends nothing."""
+        return and_(cls.status == MembershipStatus.ACTIVE, cls.starts_on <= day, cls.ends_on >= day)

@@ -1,0 +1,125 @@
+import hmac
+from contextlib import AbstractContextManager
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+
+from wagdesk.auth import lockouts
+from wagdesk.auth.models import Device, SessionKind
+from wagdesk.auth.sessions import open_session
+from wagdesk.core.database import db
+from wagdesk.core.errors import ConflictError
+from wagdesk.core.local_time import get_now
+from wagdesk.core.records import get_record, insert_record, translate_constraint_errors
+from wagdesk.locations.models import Location
+from wagdesk.notifications.operations import queue_mail
+from wagdesk.owners.masking import mask_email, mask_name, mask_phone
+from wagdesk.owners.models import Owner
+from wagdesk.owners.phones import normalize_phone
+
+
+class DuplicatePhoneError(ConflictError):
+    def __init__(self) -> None:
+        super().__init__("duplicate_phone", "That phone number is already registered.")
+
+
+class DuplicateEmailError(ConflictError):
+    def __init__(self) -> None:
+        super().__init__("duplicate_email", "That e-mail address is already registered.")
+
+
+@dataclass(frozen=True)
+class OwnerMatch:
+    """What Lookup shows before verification."""
+
+    id: UUID
+    masked_name: str
+
+
+@dataclass(frozen=True)
+class OwnerProfile:
+    """What an owner session shows. Anyone who knows the phone number can open one, so contacts are masked."""
+
+    id: UUID
+    first_name: str
+    masked_name: str
+    masked_phone: str
+    masked_email: str | None
+
+
+@dataclass(frozen=True)
+class OwnerSession:
+    session_token: str
+    owner: OwnerProfile
+
+
+def find_owners(location: Location, phone: str | None = None, email: str | None = None) -> list[OwnerMatch]:
+    """Return the owners with exactly this `phone` or, without one, this `email`."""
+    condition = Owner.phone == normalize_phone(phone, location.country) if phone else Owner.email == email
+    rows = db.session.execute(
+        select(Owner.id, Owner.first_name, Owner.last_name).where(Owner.location_id == location.id, condition)
+    )
+    return [
+        OwnerMatch(owner_id, mask_name(first_name, last_name)) for owner_id, first_name, last_name in rows
+    ]
+
+
+def verify_owner(device: Device, owner_id: UUID, last_four: str) -> OwnerSession:
+    owner = get_record(Owner, device.location_id, owner_id)
+    lockouts.verify_attempt(
+        lockouts.OWNER_LAST_FOUR, owner.id, lambda: hmac.compare_digest(owner.phone[-4:], last_four)
+    )
+    return open_owner_session(device, owner)
+
+
+def register_owner(
+    device: Device,
+    first_name: str,
+    last_name: str,
+    phone: str,
+    email: str,
+    emergency_contact: str,
+    waiver_accepted: bool,
+) -> OwnerSession:
+    location = device.location
+    # Checked first so that an owner whose phone and e-mail both exist is sent to Lookup by phone.
+    if find_owners(location, phone=phone):
+        raise DuplicatePhoneError
+    with refuse_duplicate_contacts():
+        owner = insert_record(
+            Owner(
+                location_id=location.id,
+                first_name=first_name,
+                last_name=last_name,
+                phone=normalize_phone(phone, location.country),
+                email=email,
+                emergency_contact=emergency_contact,
+                waiver_accepted_at=get_now() if waiver_accepted else None,
+            )
+        )
+    queue_mail(location, owner, f"Welcome to {location.name}", "welcome", include_qr_code=True)
+    return open_owner_session(device, owner)
+
+
+def refuse_duplicate_contacts() -> AbstractContextManager[None]:
+    return translate_constraint_errors(
+        {
+            "uq_owners_location_id_phone": DuplicatePhoneError(),
+            "uq_owners_location_id_email": DuplicateEmailError(),
+        }
+    )
+
+
+def open_owner_session(device: Device, owner: Owner) -> OwnerSession:
+    return OwnerSession(open_session(device, SessionKind.OWNER, owner_id=owner.id), build_profile(owner))
+
+
+def build_profile(owner: Owner) -> OwnerProfile:
+    return OwnerProfile(
+        id=owner.id,
+        first_name=owner.first_name,
+        masked_name=mask_name(owner.first_name, owner.last_name),
+        masked_phone=mask_phone(owner.phone),
+        masked_email=mask_email(owner.email) if owner.email else None,
+    )
