@@ -523,9 +523,31 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'open'"),
     )
+    op.create_table(
+        "payment_claims",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("pet_id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=True),
+        sa.Column("plan_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(visit_id IS NULL) <> (plan_id IS NULL)", name=op.f("ck_payment_claims_one_target")
+        ),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_payment_claims_payment_id")),
+        sa.ForeignKeyConstraint(["pet_id"], ["pets.id"], name=op.f("fk_payment_claims_pet_id")),
+        sa.ForeignKeyConstraint(["plan_id"], ["membership_plans.id"], name=op.f("fk_payment_claims_plan_id")),
+        sa.ForeignKeyConstraint(["visit_id"], ["visits.id"], name=op.f("fk_payment_claims_visit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_claims")),
+        sa.UniqueConstraint("pet_id", "plan_id", name=op.f("uq_payment_claims_pet_id_plan_id")),
+        sa.UniqueConstraint("visit_id", name=op.f("uq_payment_claims_visit_id")),
+    )
+    op.create_index(op.f("ix_payment_claims_payment_id"), "payment_claims", ["payment_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_payment_claims_payment_id"), table_name="payment_claims")
+    op.drop_table("payment_claims")
     op.drop_index("uq_visits_open_service", table_name="visits", postgresql_where=sa.text("status = 'open'"))
     op.drop_index(
         "uq_visits_open_membership",

@@ -52,6 +52,7 @@ class Api(flask_smorest.Api):
 def create_api(app: Flask) -> Api:
     api = Api(app, spec_kwargs={"title": "Wagdesk API", "version": "1", "openapi_version": "3.1.0"})
     api.register_field(fields.Decimal, "string", "decimal")
+    api.register_field(fields.Enum, "string", None)
     api.spec.components.security_scheme("bearerToken", {"type": "http", "scheme": "bearer"})
     api.spec.components.security_scheme(
         "sessionToken", {"type": "apiKey", "in": "header", "name": SESSION_TOKEN_HEADER}

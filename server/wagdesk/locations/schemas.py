@@ -47,9 +47,7 @@ class LocationSchema(ResponseSchema):
     waiver_text = fields.String()
     tax_rate = DecimalString()
     tips_enabled = fields.Boolean()
-    server_time = fields.Function(
-        lambda _: get_now().isoformat(), metadata={"type": "string", "format": "date-time"}
-    )
+    server_time = fields.DateTime(dump_default=get_now)
 
 
 class CountrySchema(ResponseSchema):

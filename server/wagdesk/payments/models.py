@@ -2,10 +2,10 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from wagdesk.core.database import LocationRecord
+from wagdesk.core.database import LocationRecord, Record
 from wagdesk.owners.models import Owner
 
 
@@ -36,3 +36,22 @@ class Payment(LocationRecord):
     last_four: Mapped[str | None]
 
     owner: Mapped[Owner] = relationship()
+
+
+class PaymentClaim(Record):
+    """What a live payment pays for: one Visit, or one plan for one pet.
+
+    The unique constraints allow one such payment at a time. A failed payment releases all of its
+    claims; a succeeded one releases its plan claims, so that the plan can be bought again later.
+    """
+
+    __tablename__ = "payment_claims"
+    __table_args__ = (
+        UniqueConstraint("pet_id", "plan_id"),
+        CheckConstraint("(visit_id IS NULL) <> (plan_id IS NULL)", name="one_target"),
+    )
+
+    payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"), index=True)
+    pet_id: Mapped[UUID] = mapped_column(ForeignKey("pets.id"))
+    visit_id: Mapped[UUID | None] = mapped_column(ForeignKey("visits.id"), unique=True)
+    plan_id: Mapped[UUID | None] = mapped_column(ForeignKey("membership_plans.id"))
