@@ -406,6 +406,13 @@ def upgrade() -> None:
         op.f("ix_appointments_location_id_start"), "appointments", ["location_id", "start"], unique=False
     )
     op.create_index(op.f("ix_appointments_pet_id_start"), "appointments", ["pet_id", "start"], unique=False)
+    op.create_index(
+        "ix_appointments_scheduled",
+        "appointments",
+        ["end"],
+        unique=False,
+        postgresql_where=sa.text("status = 'scheduled'"),
+    )
     op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -563,6 +570,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_memberships_pet_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(
+        "ix_appointments_scheduled",
+        table_name="appointments",
+        postgresql_where=sa.text("status = 'scheduled'"),
+    )
     op.drop_index(op.f("ix_appointments_pet_id_start"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_location_id_start"), table_name="appointments")
     op.drop_table("appointments")

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wagdesk.catalog.models import AddOn, Room, Service
@@ -32,6 +32,7 @@ class Appointment(LocationRecord):
     __table_args__ = (
         Index(None, "location_id", "start"),
         Index(None, "pet_id", "start"),
+        Index("ix_appointments_scheduled", "end", postgresql_where=text("status = 'scheduled'")),
         CheckConstraint('"end" > start', name="duration_positive"),
     )
 
