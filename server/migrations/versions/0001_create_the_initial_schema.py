@@ -247,6 +247,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_audit_entries_record_id"), "audit_entries", ["record_id"], unique=False)
     op.create_table(
+        "card_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("page_token", sa.Text(), nullable=False),
+        sa.Column("provider_entry_ref", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_card_entries_location_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["owners.id"], name=op.f("fk_card_entries_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_card_entries")),
+        sa.UniqueConstraint("page_token", name=op.f("uq_card_entries_page_token")),
+    )
+    op.create_table(
         "membership_questions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("location_id", sa.Uuid(), nullable=False),
@@ -278,30 +292,57 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("location_id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
-        sa.Column("amount", sa.Numeric(), nullable=False),
-        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
         sa.Column(
             "purpose",
             sa.Enum("membership", "checkout", name="paymentpurpose", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("provider_intent_id", sa.Text(), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum("card", "cash", "terminal", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
         sa.Column(
             "status",
             sa.Enum("pending", "succeeded", "failed", name="paymentstatus", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("line_items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("subtotal", sa.Numeric(), nullable=False),
+        sa.Column("tax", sa.Numeric(), nullable=False),
+        sa.Column("tip", sa.Numeric(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("provider_intent_id", sa.Text(), nullable=True),
+        sa.Column("provider_card_ref", sa.Text(), nullable=True),
+        sa.Column("card_brand", sa.Text(), nullable=True),
         sa.Column("last_four", sa.Text(), nullable=True),
+        sa.Column("confirmed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("tip_staff_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=True),
+        sa.Column("plan_period_days", sa.Integer(), nullable=True),
+        sa.Column("new_card_pin_hash", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount = subtotal + tax + tip", name=op.f("ck_payments_amount_is_sum")),
         sa.CheckConstraint("amount > 0", name=op.f("ck_payments_amount_positive")),
+        sa.ForeignKeyConstraint(["confirmed_by_id"], ["staff.id"], name=op.f("fk_payments_confirmed_by_id")),
         sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_payments_location_id")),
         sa.ForeignKeyConstraint(["owner_id"], ["owners.id"], name=op.f("fk_payments_owner_id")),
+        sa.ForeignKeyConstraint(["plan_id"], ["membership_plans.id"], name=op.f("fk_payments_plan_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint("owner_id", "idempotency_key", name=op.f("uq_payments_owner_id_idempotency_key")),
     )
     op.create_index(
         op.f("ix_payments_location_id_created_at"), "payments", ["location_id", "created_at"], unique=False
     )
-    op.create_index(op.f("ix_payments_owner_id"), "payments", ["owner_id"], unique=False)
+    op.create_index(
+        "ix_payments_pending",
+        "payments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
     op.create_table(
         "pets",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -331,6 +372,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pets")),
     )
     op.create_index(op.f("ix_pets_owner_id"), "pets", ["owner_id"], unique=False)
+    op.create_table(
+        "saved_cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("provider_card_ref", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("last_four", sa.Text(), nullable=False),
+        sa.Column("pin_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_saved_cards_location_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["owners.id"], name=op.f("fk_saved_cards_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_cards")),
+        sa.UniqueConstraint(
+            "owner_id", "provider_card_ref", name=op.f("uq_saved_cards_owner_id_provider_card_ref")
+        ),
+    )
     op.create_table(
         "time_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -441,6 +499,59 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("status = 'active'"),
     )
+    op.create_table(
+        "refunds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "succeeded", "failed", name="paymentstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("provider_refund_id", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_refunds_amount_positive")),
+        sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_refunds_location_id")),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_refunds_payment_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+        sa.UniqueConstraint(
+            "payment_id", "idempotency_key", name=op.f("uq_refunds_payment_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_refunds_location_id_created_at"), "refunds", ["location_id", "created_at"], unique=False
+    )
+    op.create_index(
+        "ix_refunds_pending",
+        "refunds",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "tip_shares",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_tip_shares_location_id")),
+        sa.ForeignKeyConstraint(["payment_id"], ["payments.id"], name=op.f("fk_tip_shares_payment_id")),
+        sa.ForeignKeyConstraint(["staff_id"], ["staff.id"], name=op.f("fk_tip_shares_staff_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tip_shares")),
+    )
+    op.create_index(
+        op.f("ix_tip_shares_location_id_created_at"),
+        "tip_shares",
+        ["location_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_tip_shares_payment_id"), "tip_shares", ["payment_id"], unique=False)
     op.create_table(
         "appointment_add_ons",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -565,6 +676,12 @@ def downgrade() -> None:
     op.drop_index("ix_visits_open", table_name="visits", postgresql_where=sa.text("status = 'open'"))
     op.drop_table("visits")
     op.drop_table("appointment_add_ons")
+    op.drop_index(op.f("ix_tip_shares_payment_id"), table_name="tip_shares")
+    op.drop_index(op.f("ix_tip_shares_location_id_created_at"), table_name="tip_shares")
+    op.drop_table("tip_shares")
+    op.drop_index("ix_refunds_pending", table_name="refunds", postgresql_where=sa.text("status = 'pending'"))
+    op.drop_index(op.f("ix_refunds_location_id_created_at"), table_name="refunds")
+    op.drop_table("refunds")
     op.drop_index(
         "uq_memberships_active", table_name="memberships", postgresql_where=sa.text("status = 'active'")
     )
@@ -584,13 +701,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_time_entries_staff_id_clock_in"), table_name="time_entries")
     op.drop_index(op.f("ix_time_entries_location_id_clock_in"), table_name="time_entries")
     op.drop_table("time_entries")
+    op.drop_table("saved_cards")
     op.drop_index(op.f("ix_pets_owner_id"), table_name="pets")
     op.drop_table("pets")
-    op.drop_index(op.f("ix_payments_owner_id"), table_name="payments")
+    op.drop_index(
+        "ix_payments_pending", table_name="payments", postgresql_where=sa.text("status = 'pending'")
+    )
     op.drop_index(op.f("ix_payments_location_id_created_at"), table_name="payments")
     op.drop_table("payments")
     op.drop_index(op.f("ix_membership_questions_plan_id"), table_name="membership_questions")
     op.drop_table("membership_questions")
+    op.drop_table("card_entries")
     op.drop_index(op.f("ix_audit_entries_record_id"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_index(op.f("ix_add_ons_service_id"), table_name="add_ons")
