@@ -491,6 +491,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["plan_id"], ["membership_plans.id"], name=op.f("fk_memberships_plan_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
     )
+    op.create_index(
+        "ix_memberships_active",
+        "memberships",
+        ["location_id", "ends_on"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
     op.create_index(op.f("ix_memberships_pet_id"), "memberships", ["pet_id"], unique=False)
     op.create_index(
         "uq_memberships_active",
@@ -686,6 +693,9 @@ def downgrade() -> None:
         "uq_memberships_active", table_name="memberships", postgresql_where=sa.text("status = 'active'")
     )
     op.drop_index(op.f("ix_memberships_pet_id"), table_name="memberships")
+    op.drop_index(
+        "ix_memberships_active", table_name="memberships", postgresql_where=sa.text("status = 'active'")
+    )
     op.drop_table("memberships")
     op.drop_index(
         "ix_appointments_scheduled",

@@ -7,7 +7,10 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wagdesk.catalog.models import MembershipPlan
 from wagdesk.core.database import LocationRecord
+from wagdesk.locations.models import Location
 from wagdesk.pets.models import Pet
+
+IS_ACTIVE = text("status = 'active'")
 
 
 class MembershipStatus(StrEnum):
@@ -19,13 +22,8 @@ class MembershipStatus(StrEnum):
 class Membership(LocationRecord):
     __tablename__ = "memberships"
     __table_args__ = (
-        Index(
-            "uq_memberships_active",
-            "pet_id",
-            "plan_id",
-            unique=True,
-            postgresql_where=text("status = 'active'"),
-        ),
+        Index("uq_memberships_active", "pet_id", "plan_id", unique=True, postgresql_where=IS_ACTIVE),
+        Index("ix_memberships_active", "location_id", "ends_on", postgresql_where=IS_ACTIVE),
         CheckConstraint("ends_on >= starts_on", name="period_not_negative"),
     )
 
@@ -37,6 +35,14 @@ class Membership(LocationRecord):
 
     plan: Mapped[MembershipPlan] = relationship()
     pet: Mapped[Pet] = relationship()
+    location: Mapped[Location] = relationship()
+
+    @property
+    def current_status(self) -> MembershipStatus:
+        """The status on the location's date, which `status` lags until the expiry job has run."""
+        if self.status is MembershipStatus.ACTIVE and self.ends_on < self.location.today:
+            return MembershipStatus.EXPIRED
+        return self.status
 
     @classmethod
     def filter_valid_on(cls, day: date) -> ColumnElement[bool]:

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wagdesk.core.database import LocationRecord
+from wagdesk.core.local_time import get_local_date
 from wagdesk.memberships.models import Membership
 from wagdesk.owners.models import Owner
 from wagdesk.pets.models import Pet
@@ -71,3 +72,22 @@ class Visit(LocationRecord):
     pet: Mapped[Pet] = relationship()
     appointment: Mapped[Appointment | None] = relationship()
     membership: Mapped[Membership | None] = relationship()
+
+    @property
+    def estimated_ready_at(self) -> datetime | None:
+        """When a staffed service and its add-ons end. A stay such as daycare has `pick_up_by` only."""
+        if self.appointment is None or self.appointment.service.skill_tag is None:
+            return None
+        return self.appointment.estimated_ready_at
+
+    @property
+    def service_in_progress(self) -> bool:
+        """Whether the pet is here for a staffed service and has not been marked ready."""
+        return self.status is VisitStatus.OPEN and self.ready_at is None and bool(self.estimated_ready_at)
+
+    @property
+    def pick_up_by(self) -> datetime | None:
+        """The closing time on the day of check-in, or None if the location is closed that day."""
+        location = self.owner.location
+        interval = location.get_opening_interval(get_local_date(self.checked_in_at, location.timezone))
+        return interval[1] if interval else None

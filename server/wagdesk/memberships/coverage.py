@@ -1,0 +1,33 @@
+"""Which memberships are valid, and which services they cover."""
+
+from collections.abc import Collection, Iterable
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from wagdesk.catalog.models import MembershipPlan
+from wagdesk.core.database import db
+from wagdesk.memberships.models import Membership
+
+
+def list_valid_memberships(pet_ids: Collection[UUID], day: date) -> list[Membership]:
+    """Return the pets' memberships that are valid on `day`, oldest first, with plans and questions."""
+    query = (
+        select(Membership)
+        .where(Membership.pet_id.in_(pet_ids), Membership.filter_valid_on(day))
+        .options(joinedload(Membership.plan, innerjoin=True).selectinload(MembershipPlan.questions))
+        .order_by(Membership.created_at, Membership.id)
+    )
+    return list(db.session.scalars(query))
+
+
+def find_covering_membership(
+    memberships: Iterable[Membership], pet_id: UUID, service_id: UUID
+) -> Membership | None:
+    """Return the first of `memberships` that belongs to the pet and whose plan covers the service."""
+    for membership in memberships:
+        if membership.pet_id == pet_id and service_id in membership.plan.covered_service_ids:
+            return membership
+    return None

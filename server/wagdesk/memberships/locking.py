@@ -1,0 +1,19 @@
+"""The row lock that every write which depends on a pet's memberships takes first."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from wagdesk.core.database import db
+from wagdesk.pets.models import Pet
+
+
+def lock_pets(pet_ids: Collection[UUID], *conditions: ColumnElement[bool]) -> list[Pet]:
+    """Lock and return the pets that match `conditions`, in id order so that two callers cannot deadlock.
+
+    Without the lock, two purchases both see a pet with no membership, and a check-in during a
+    purchase stores a Visit that the new membership never covers.
+    """
+    query = select(Pet).where(Pet.id.in_(pet_ids), *conditions).order_by(Pet.id)
+    return list(db.session.scalars(query.with_for_update(key_share=True)))

@@ -1,0 +1,66 @@
+"""Check-in for an appointment or under a membership."""
+
+from collections.abc import Sequence
+
+from wagdesk.core.local_time import get_now
+from wagdesk.core.records import insert_record
+from wagdesk.locations.models import Location
+from wagdesk.memberships.coverage import find_covering_membership, list_valid_memberships
+from wagdesk.memberships.locking import lock_pets
+from wagdesk.memberships.models import Membership
+from wagdesk.pets.missing_details import require_pet_details
+from wagdesk.pets.models import Pet
+from wagdesk.scheduling.models import Appointment, AppointmentStatus
+from wagdesk.visits import eligibility
+from wagdesk.visits.answers import AnswerInput, build_stored_answers
+from wagdesk.visits.models import StoredAnswer, Visit
+from wagdesk.visits.queries import list_open_visits
+
+
+def open_appointment_visit(
+    location: Location, appointment: Appointment, answers: Sequence[AnswerInput]
+) -> Visit:
+    """Check a stored `appointment` in for its owner at any time. The caller holds the schedule lock."""
+    refuse_duplicate_visit(appointment)
+    require_pet_details(appointment.pet, appointment.service.required_pet_fields, location.today)
+    membership = lock_coverage(location, appointment)
+    stored_answers = build_stored_answers(membership.plan.questions if membership else [], answers)
+    return insert_appointment_visit(appointment, membership, stored_answers)
+
+
+def refuse_duplicate_visit(appointment: Appointment) -> None:
+    open_visits = list_open_visits(Visit.pet_id == appointment.pet_id)
+    if error := eligibility.find_duplicate_error(appointment, open_visits):
+        raise error
+
+
+def lock_coverage(location: Location, appointment: Appointment) -> Membership | None:
+    """Return the membership that covers `appointment`, and block purchases for its pet until commit."""
+    lock_pets([appointment.pet_id])
+    memberships = list_valid_memberships([appointment.pet_id], location.today)
+    return find_covering_membership(memberships, appointment.pet_id, appointment.service_id)
+
+
+def insert_appointment_visit(
+    appointment: Appointment, membership: Membership | None, answers: list[StoredAnswer]
+) -> Visit:
+    service = appointment.service
+    appointment.status = AppointmentStatus.CHECKED_IN
+    visit = build_visit(appointment.pet, membership, answers)
+    visit.appointment = appointment
+    visit.service_id = service.id
+    visit.service_name = service.name
+    visit.service_price = service.price
+    return insert_record(visit)
+
+
+def build_visit(pet: Pet, membership: Membership | None, answers: list[StoredAnswer]) -> Visit:
+    return Visit(
+        location_id=pet.location_id,
+        owner_id=pet.owner_id,
+        pet=pet,
+        membership=membership,
+        plan_name=membership.plan.name if membership else None,
+        answers=answers,
+        checked_in_at=get_now(),
+    )
