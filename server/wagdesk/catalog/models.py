@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wagdesk.core.database import LocationRecord
 
+MAX_DURATION_MIN = 24 * 60
+
 
 class QuestionKind(StrEnum):
     YES_NO = "yesno"

@@ -1,4 +1,5 @@
-from typing import TypeVar
+from collections.abc import Mapping
+from typing import Any, TypeVar
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -6,6 +7,7 @@ from sqlalchemy.orm import selectinload
 
 from wagdesk.catalog.models import CatalogRecord, MembershipPlan, Service
 from wagdesk.core.database import db
+from wagdesk.core.money import validate_amount
 from wagdesk.core.records import get_record
 from wagdesk.locations.models import Location
 
@@ -29,3 +31,10 @@ def list_services(location: Location) -> list[Service]:
 def list_plans(location: Location) -> list[MembershipPlan]:
     query = select_catalog_records(MembershipPlan, location).options(selectinload(MembershipPlan.questions))
     return list(db.session.scalars(query))
+
+
+def normalize_price(location: Location, details: Mapping[str, Any]) -> Mapping[str, Any]:
+    """Return `details` with its `price`, if it has one, at the scale of the location's currency."""
+    if "price" not in details:
+        return details
+    return {**details, "price": validate_amount(details["price"], location.currency, "price")}

@@ -39,3 +39,9 @@ def lock_schedule(location: Location) -> None:
     reading what the write depends on, and before any row lock, so that locks have one order.
     """
     db.session.execute(select(Location.id).where(Location.id == location.id).with_for_update(key_share=True))
+
+
+def lock_location(location: Location) -> None:
+    """Take the schedule lock and reload `location`, whose currency may have changed during the wait."""
+    lock_schedule(location)
+    db.session.refresh(location)
