@@ -1,0 +1,5 @@
+export * from './ConfirmSheet';
+export * from './FormSheet';
+export * from './Sheet';
+export * from './SheetHost';
+export * from './UnsavedChangesGuard';

@@ -1,0 +1,5 @@
+export * from './errors';
+export * from './generated';
+export * from './generated/@tanstack/react-query.gen';
+export * from './generated/zod.gen';
+export * from './uploads';
