@@ -18,6 +18,7 @@ def list_valid_memberships(pet_ids: Collection[UUID], day: date) -> list[Members
         select(Membership)
         .where(Membership.pet_id.in_(pet_ids), Membership.filter_valid_on(day))
         .options(joinedload(Membership.plan, innerjoin=True).selectinload(MembershipPlan.questions))
+        .options(joinedload(Membership.pet, innerjoin=True))
         .order_by(Membership.created_at, Membership.id)
     )
     return list(db.session.scalars(query))

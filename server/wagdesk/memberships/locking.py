@@ -1,4 +1,4 @@
-"""The row lock that every write which depends on a pet's memberships takes first."""
+"""The row locks that every write which depends on a pet's memberships takes first."""
 
 from collections.abc import Collection
 from uuid import UUID
@@ -6,6 +6,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 
 from wagdesk.core.database import db
+from wagdesk.core.errors import ConflictError
+from wagdesk.core.local_time import format_date
+from wagdesk.core.records import lock_record
+from wagdesk.memberships.models import Membership, MembershipStatus
 from wagdesk.pets.models import Pet
 
 
@@ -17,3 +21,14 @@ def lock_pets(pet_ids: Collection[UUID], *conditions: ColumnElement[bool]) -> li
     """
     query = select(Pet).where(Pet.id.in_(pet_ids), *conditions).order_by(Pet.id)
     return list(db.session.scalars(query.with_for_update(key_share=True)))
+
+
+def lock_active_membership(membership: Membership) -> None:
+    """Lock `membership` and its pet, refusing a membership that has ended or was cancelled."""
+    lock_pets([membership.pet_id])
+    lock_record(membership)
+    subject = f"{membership.pet.name}'s {membership.plan.name} membership"
+    if membership.current_status is MembershipStatus.CANCELLED:
+        raise ConflictError("membership_inactive", f"{subject} was cancelled.")
+    if membership.current_status is MembershipStatus.EXPIRED:
+        raise ConflictError("membership_inactive", f"{subject} ended on {format_date(membership.ends_on)}.")

@@ -1,20 +1,61 @@
 """Check-in for an appointment or under a membership."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
+from wagdesk.audit.operations import Actor, record_change
 from wagdesk.core.local_time import get_now
-from wagdesk.core.records import insert_record
+from wagdesk.core.records import get_record, insert_record, translate_constraint_errors
 from wagdesk.locations.models import Location
+from wagdesk.locations.operations import lock_schedule
 from wagdesk.memberships.coverage import find_covering_membership, list_valid_memberships
-from wagdesk.memberships.locking import lock_pets
+from wagdesk.memberships.locking import lock_active_membership, lock_pets
 from wagdesk.memberships.models import Membership
+from wagdesk.owners.models import Owner
 from wagdesk.pets.missing_details import require_pet_details
 from wagdesk.pets.models import Pet
+from wagdesk.pets.operations import get_owner_pet
 from wagdesk.scheduling.models import Appointment, AppointmentStatus
+from wagdesk.scheduling.reassignment import reassign_absent_staff
 from wagdesk.visits import eligibility
 from wagdesk.visits.answers import AnswerInput, build_stored_answers
 from wagdesk.visits.models import StoredAnswer, Visit
 from wagdesk.visits.queries import list_open_visits
+
+
+def check_in_appointment(owner: Owner, appointment_id: UUID, answers: Sequence[AnswerInput]) -> Visit:
+    location = owner.location
+    lock_schedule(location)
+    appointment = get_record(Appointment, location.id, appointment_id, Appointment.pet.has(owner_id=owner.id))
+    if error := eligibility.find_kiosk_error(appointment, get_now(), location.timezone):
+        raise error
+    reassign_absent_staff(location, appointment)
+    return open_appointment_visit(location, appointment, answers)
+
+
+def check_in_at_desk(location: Location, actor: Actor, appointment_id: UUID) -> Visit:
+    """Check one of today's appointments in, without the window, the gate or the plan's questions."""
+    lock_schedule(location)
+    appointment = get_record(Appointment, location.id, appointment_id)
+    if error := eligibility.find_desk_error(appointment, location.today, location.timezone):
+        raise error
+    refuse_duplicate_visit(appointment)
+    reassign_absent_staff(location, appointment)
+    visit = insert_appointment_visit(appointment, lock_coverage(location, appointment), answers=[])
+    record_change(actor, visit, "Checked in at the desk")
+    return visit
+
+
+def check_in_membership(owner: Owner, membership_id: UUID, answers: Sequence[AnswerInput]) -> Visit:
+    membership = get_record(Membership, owner.location_id, membership_id)
+    pet = get_owner_pet(owner, membership.pet_id)
+    lock_active_membership(membership)
+    plan = membership.plan
+    require_pet_details(pet, plan.required_pet_fields, owner.location.today)
+    visit = build_visit(pet, membership, build_stored_answers(plan.questions, answers))
+    duplicate_error = eligibility.AlreadyCheckedInError(pet, plan.name)
+    with translate_constraint_errors({"uq_visits_open_membership": duplicate_error}):
+        return insert_record(visit)
 
 
 def open_appointment_visit(

@@ -1,10 +1,10 @@
 """Why an appointment cannot be checked in. The Check in list shows these errors; check-in raises them."""
 
 from collections.abc import Iterable
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 
 from wagdesk.core.errors import ConflictError
-from wagdesk.core.local_time import format_date, format_time, get_local_date
+from wagdesk.core.local_time import format_date, format_time, get_day_bounds, get_local_date
 from wagdesk.pets.models import Pet
 from wagdesk.scheduling.models import Appointment, AppointmentStatus
 from wagdesk.visits.models import Visit
@@ -20,6 +20,17 @@ class AlreadyCheckedInError(ConflictError):
 class OutsideWindowError(ConflictError):
     def __init__(self, message: str) -> None:
         super().__init__("outside_checkin_window", message)
+
+
+def find_kiosk_error(appointment: Appointment, now: datetime, timezone: str) -> ConflictError | None:
+    return find_status_error(appointment) or find_window_error(appointment, now, timezone)
+
+
+def find_desk_error(appointment: Appointment, today: date, timezone: str) -> ConflictError | None:
+    day_start, day_end = get_day_bounds(today, timezone)
+    if appointment.end <= day_start or appointment.start >= day_end:
+        return OutsideWindowError("This appointment isn't today. Book a new time to check in now.")
+    return find_status_error(appointment)
 
 
 def find_status_error(appointment: Appointment) -> ConflictError | None:

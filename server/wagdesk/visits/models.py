@@ -75,10 +75,7 @@ class Visit(LocationRecord):
 
     @property
     def estimated_ready_at(self) -> datetime | None:
-        """When a staffed service and its add-ons end. A stay such as daycare has `pick_up_by` only."""
-        if self.appointment is None or self.appointment.service.skill_tag is None:
-            return None
-        return self.appointment.estimated_ready_at
+        return estimate_ready_time(self.appointment)
 
     @property
     def service_in_progress(self) -> bool:
@@ -91,3 +88,10 @@ class Visit(LocationRecord):
         location = self.owner.location
         interval = location.get_opening_interval(get_local_date(self.checked_in_at, location.timezone))
         return interval[1] if interval else None
+
+
+def estimate_ready_time(appointment: Appointment | None) -> datetime | None:
+    """Return when a staffed service and its add-ons end. A stay such as daycare has no such time."""
+    if appointment is None or appointment.service.skill_tag is None:
+        return None
+    return appointment.estimated_ready_at

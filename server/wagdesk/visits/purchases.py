@@ -3,8 +3,9 @@
 from collections.abc import Sequence
 from datetime import date, timedelta
 from decimal import Decimal
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from wagdesk.catalog.models import MembershipPlan
 from wagdesk.core.database import db
@@ -13,9 +14,24 @@ from wagdesk.core.money import round_money
 from wagdesk.locations.models import Location
 from wagdesk.memberships.locking import lock_pets
 from wagdesk.memberships.models import Membership, MembershipStatus
+from wagdesk.memberships.purchases import validate_purchase
+from wagdesk.owners.models import Owner
 from wagdesk.payments.models import PaymentClaim
 from wagdesk.pets.models import Pet
+from wagdesk.visits.check_out import require_zero_total
+from wagdesk.visits.locking import PaymentInProgressError
 from wagdesk.visits.models import Visit, VisitStatus
+from wagdesk.visits.quotes import quote_plan
+
+
+def create_free_memberships(owner: Owner, plan_id: UUID, pet_ids: Sequence[UUID]) -> list[Membership]:
+    location = owner.location
+    plan, pets = validate_purchase(owner, plan_id, pet_ids)
+    claim = exists().where(PaymentClaim.pet_id.in_(pet_ids), PaymentClaim.plan_id == plan.id)
+    if db.session.scalar(select(claim)):
+        raise PaymentInProgressError
+    require_zero_total(quote_plan(location, plan, pets), location.currency)
+    return activate_memberships(location, plan, pets, location.today, plan.period_days)
 
 
 def activate_memberships(

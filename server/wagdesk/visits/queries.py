@@ -1,10 +1,17 @@
-"""Loading of Visits with everything that their schema and their quote read."""
+"""Loading of Visits and appointments with everything that their schemas and quotes read."""
+
+from datetime import timedelta
 
 from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from wagdesk.core.database import db
+from wagdesk.core.local_time import get_day_bounds, get_now
+from wagdesk.owners.models import Owner
+from wagdesk.pets.models import Pet
+from wagdesk.scheduling.models import Appointment, AppointmentStatus
 from wagdesk.scheduling.queries import APPOINTMENT_LOAD_OPTIONS
+from wagdesk.visits.eligibility import CHECK_IN_LEAD_TIME
 from wagdesk.visits.models import Visit, VisitStatus
 
 
@@ -22,3 +29,25 @@ def select_visits(*conditions: ColumnElement[bool]) -> Select[Visit]:
 def list_open_visits(*conditions: ColumnElement[bool]) -> list[Visit]:
     query = select_visits(Visit.status == VisitStatus.OPEN, *conditions)
     return list(db.session.scalars(query.order_by(Visit.checked_in_at, Visit.id)))
+
+
+def list_owner_visits(owner: Owner) -> list[Visit]:
+    # The location selects the index of open Visits, which does not grow with the owner's history.
+    return list_open_visits(Visit.location_id == owner.location_id, Visit.owner_id == owner.id)
+
+
+def list_owner_appointments(owner: Owner) -> list[Appointment]:
+    """Return today's uncancelled appointments, and any whose check-in window is open across midnight."""
+    day_start, day_end = get_day_bounds(owner.location.today, owner.location.timezone)
+    query = select(Appointment).where(
+        Appointment.pet_id.in_(select(Pet.id).where(Pet.owner_id == owner.id, ~Pet.archived)),
+        Appointment.start > day_start - timedelta(days=1),
+        Appointment.end > day_start,
+        Appointment.start < max(day_end, get_now() + CHECK_IN_LEAD_TIME),
+        Appointment.status != AppointmentStatus.CANCELLED,
+    )
+    return list(
+        db.session.scalars(
+            query.options(*APPOINTMENT_LOAD_OPTIONS).order_by(Appointment.start, Appointment.id)
+        )
+    )

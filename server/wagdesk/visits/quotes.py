@@ -52,7 +52,8 @@ def quote_visits(location: Location, visits: Sequence[Visit]) -> Quote:
 
 
 def quote_plan(location: Location, plan: MembershipPlan, pets: Sequence[Pet]) -> Quote:
-    line_items = [LineItem(LineItemKind.MEMBERSHIP, plan.name, plan.price, pet.id, pet.name) for pet in pets]
+    price = round_money(plan.price, location.currency)
+    line_items = [LineItem(LineItemKind.MEMBERSHIP, plan.name, price, pet.id, pet.name) for pet in pets]
     return calculate_quote(line_items, location.tax_rate, location.currency)
 
 

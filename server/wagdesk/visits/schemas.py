@@ -2,10 +2,13 @@ from typing import Any
 
 from marshmallow import fields, validate
 
+from wagdesk.catalog.schemas import MembershipQuestionSchema
 from wagdesk.core.fields import MAX_LIST_LENGTH, Text
 from wagdesk.core.schemas import RequestSchema, ResponseSchema
+from wagdesk.pets.models import PetField
 from wagdesk.pets.schemas import PetSummarySchema
 from wagdesk.scheduling.schemas import AppointmentSchema
+from wagdesk.visits.check_in_options import CheckInOptionKind
 from wagdesk.visits.models import VisitStatus
 
 MAX_ANSWER_LENGTH = 1000
@@ -64,3 +67,17 @@ class VisitSchema(ResponseSchema):
     service_in_progress = fields.Boolean()
     pet = fields.Nested(PetSummarySchema)
     appointment = fields.Nested(AppointmentSchema, allow_none=True)
+
+
+class CheckInOptionSchema(ResponseSchema):
+    id = fields.UUID(metadata={"description": "The id of the appointment, membership or Visit, by `kind`."})
+    kind = fields.Enum(CheckInOptionKind, by_value=True)
+    pet = fields.Nested(PetSummarySchema)
+    eligible = fields.Boolean()
+    reason = fields.String(allow_none=True)
+    missing_fields = fields.List(fields.Enum(PetField, by_value=True))
+    appointment = fields.Nested(AppointmentSchema, allow_none=True)
+    plan_name = fields.String(allow_none=True)
+    questions = fields.List(fields.Nested(MembershipQuestionSchema))
+    has_add_ons = fields.Boolean()
+    estimated_ready_at = fields.DateTime(allow_none=True)
