@@ -507,6 +507,25 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active'"),
     )
     op.create_table(
+        "pet_photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("pet_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("portrait", "vaccine_certificate", name="photokind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_pet_photos_location_id")),
+        sa.ForeignKeyConstraint(["pet_id"], ["pets.id"], name=op.f("fk_pet_photos_pet_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pet_photos")),
+        sa.UniqueConstraint("pet_id", "kind", name=op.f("uq_pet_photos_pet_id_kind")),
+    )
+    op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("location_id", sa.Uuid(), nullable=False),
@@ -689,6 +708,7 @@ def downgrade() -> None:
     op.drop_index("ix_refunds_pending", table_name="refunds", postgresql_where=sa.text("status = 'pending'"))
     op.drop_index(op.f("ix_refunds_location_id_created_at"), table_name="refunds")
     op.drop_table("refunds")
+    op.drop_table("pet_photos")
     op.drop_index(
         "uq_memberships_active", table_name="memberships", postgresql_where=sa.text("status = 'active'")
     )
