@@ -14,13 +14,19 @@ from wagdesk.pets.models import Pet
 
 
 def lock_pets(pet_ids: Collection[UUID], *conditions: ColumnElement[bool]) -> list[Pet]:
-    """Lock and return the pets that match `conditions`, in id order so that two callers cannot deadlock.
+    """Lock and reload the pets that match `conditions`, in id order so that two callers cannot deadlock.
 
     Without the lock, two purchases both see a pet with no membership, and a check-in during a
     purchase stores a Visit that the new membership never covers.
     """
-    query = select(Pet).where(Pet.id.in_(pet_ids), *conditions).order_by(Pet.id)
-    return list(db.session.scalars(query.with_for_update(key_share=True)))
+    query = (
+        select(Pet)
+        .where(Pet.id.in_(pet_ids), *conditions)
+        .order_by(Pet.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return list(db.session.scalars(query))
 
 
 def lock_active_membership(membership: Membership) -> None:

@@ -5,6 +5,7 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import joinedload, selectinload
 
+from wagdesk.catalog.models import MAX_DURATION_MIN
 from wagdesk.core.database import db
 from wagdesk.core.local_time import get_day_bounds, get_now
 from wagdesk.owners.models import Owner
@@ -41,7 +42,7 @@ def list_owner_appointments(owner: Owner) -> list[Appointment]:
     day_start, day_end = get_day_bounds(owner.location.today, owner.location.timezone)
     query = select(Appointment).where(
         Appointment.pet_id.in_(select(Pet.id).where(Pet.owner_id == owner.id, ~Pet.archived)),
-        Appointment.start > day_start - timedelta(days=1),
+        Appointment.start > day_start - timedelta(minutes=MAX_DURATION_MIN),
         Appointment.end > day_start,
         Appointment.start < max(day_end, get_now() + CHECK_IN_LEAD_TIME),
         Appointment.status != AppointmentStatus.CANCELLED,
