@@ -7,6 +7,7 @@ from flask import Flask
 
 from dev.database import get_database_url
 from dev.mailer import LogMailer
+from dev.payment_gateway import FakePaymentGateway
 from wagdesk import create_app
 from wagdesk.notifications.mailer import Mailer
 
@@ -15,7 +16,7 @@ MAIL_LOG_PATH = Path(os.getenv("MAIL_LOG_PATH") or Path(__file__).parents[1] / "
 
 def create_dev_app(config: Mapping[str, Any] | None = None, mailer: Mailer | None = None) -> Flask:
     """Build the application with fixed secrets, eager Celery and the development stand-ins."""
-    dev_config = {
+    dev_config: dict[str, Any] = {
         "DATABASE_URL": get_database_url(),
         "SECRET_KEY": "development-secret-key-not-for-production",
         "PIN_HMAC_KEY": "development-pin-hmac-key-not-for-production",
@@ -24,4 +25,5 @@ def create_dev_app(config: Mapping[str, Any] | None = None, mailer: Mailer | Non
         "CELERY": {"task_always_eager": True, "task_eager_propagates": True, "broker_url": "memory://"},
         **(config or {}),
     }
-    return create_app(dev_config, mailer=mailer or LogMailer(MAIL_LOG_PATH))
+    payment_gateway = FakePaymentGateway(dev_config["DATABASE_URL"])
+    return create_app(dev_config, payment_gateway, mailer or LogMailer(MAIL_LOG_PATH))

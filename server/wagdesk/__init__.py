@@ -18,9 +18,15 @@ from wagdesk.core.error_handlers import register_error_handlers
 from wagdesk.core.jobs import init_celery
 from wagdesk.core.transactions import finish_request_transaction
 from wagdesk.notifications.mailer import Mailer, init_mailer
+from wagdesk.payments.gateway import PaymentGateway
+from wagdesk.payments.gateway_access import init_payment_gateway
 
 
-def create_app(config: Mapping[str, Any] | None = None, mailer: Mailer | None = None) -> Flask:
+def create_app(
+    config: Mapping[str, Any] | None = None,
+    payment_gateway: PaymentGateway | None = None,
+    mailer: Mailer | None = None,
+) -> Flask:
     """Build the application from the environment; `config` overrides single settings."""
     app = Flask(__name__, static_folder=None)
     app.config.update(load_config(config or {}))
@@ -32,6 +38,7 @@ def create_app(config: Mapping[str, Any] | None = None, mailer: Mailer | None = 
     JWTManager(app)
     CORS(app, origins=app.config["CORS_ORIGINS"], max_age=600)
     init_celery(app)
+    init_payment_gateway(app, payment_gateway)
     init_mailer(app, mailer)
 
     api = create_api(app)

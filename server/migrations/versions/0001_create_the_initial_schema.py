@@ -251,7 +251,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("location_id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
-        sa.Column("page_token", sa.Text(), nullable=False),
+        sa.Column("page_token", sa.Uuid(), nullable=False),
         sa.Column("provider_entry_ref", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -260,6 +260,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_card_entries")),
         sa.UniqueConstraint("page_token", name=op.f("uq_card_entries_page_token")),
     )
+    op.create_index(op.f("ix_card_entries_expires_at"), "card_entries", ["expires_at"], unique=False)
     op.create_table(
         "membership_questions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -741,6 +742,7 @@ def downgrade() -> None:
     op.drop_table("payments")
     op.drop_index(op.f("ix_membership_questions_plan_id"), table_name="membership_questions")
     op.drop_table("membership_questions")
+    op.drop_index(op.f("ix_card_entries_expires_at"), table_name="card_entries")
     op.drop_table("card_entries")
     op.drop_index(op.f("ix_audit_entries_record_id"), table_name="audit_entries")
     op.drop_table("audit_entries")

@@ -2,7 +2,7 @@ from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 from typing import TypedDict
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
@@ -92,7 +92,8 @@ class Payment(LocationRecord):
 
     @property
     def receipt_number(self) -> str:
-        return self.id.hex[:8].upper()
+        """The prefix keeps a spreadsheet from reading a value like 12345E67 as a number."""
+        return f"R-{self.id.hex[:8].upper()}"
 
     @property
     def refunded_amount(self) -> Decimal:
@@ -173,9 +174,9 @@ class CardEntry(LocationRecord):
     __tablename__ = "card_entries"
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("owners.id"))
-    page_token: Mapped[str] = mapped_column(unique=True)
+    page_token: Mapped[UUID] = mapped_column(unique=True, default=uuid4)
     provider_entry_ref: Mapped[str]
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
 class SavedCard(LocationRecord):
