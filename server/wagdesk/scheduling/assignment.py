@@ -57,6 +57,21 @@ def assign_add_on(schedule: DaySchedule, slot: Slot, add_on: Requirement, now: d
     return None
 
 
+def advance_add_ons(schedule: DaySchedule, slot: Slot, add_ons: Sequence[Requirement], now: datetime) -> Slot:
+    """Return `slot` with each add-on moved to an earlier start where it can be assigned one.
+
+    `schedule` must contain the assignments of `slot`, whose add-ons are in order of start like `add_ons`.
+    """
+    advanced_slot = Slot(slot.service)
+    for add_on, current in zip(add_ons, slot.add_ons, strict=True):
+        schedule = schedule.remove_assignment(current)
+        candidate = assign_add_on(schedule, advanced_slot, add_on, now)
+        assignment = candidate if candidate and candidate.start < current.start else current
+        schedule = schedule.add_assignments([assignment])
+        advanced_slot = advanced_slot.append_add_on(assignment)
+    return advanced_slot
+
+
 def list_parallel_starts(schedule: DaySchedule, add_on: Requirement, window: Interval) -> list[datetime]:
     """Return the start of `window` and each instant in it at which the pet or skilled staff become free."""
     starts = {window.start}

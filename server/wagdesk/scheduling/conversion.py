@@ -22,6 +22,10 @@ def build_requirement(catalog_record: Service | AddOn, pet_id: UUID) -> Requirem
     )
 
 
+def build_add_on_requirements(appointment: Appointment) -> list[Requirement]:
+    return [build_requirement(record.add_on, appointment.pet_id) for record in appointment.add_ons]
+
+
 def build_assignment(record: Appointment | AppointmentAddOn) -> Assignment:
     if isinstance(record, Appointment):
         appointment, catalog_id = record, record.service_id
@@ -47,6 +51,13 @@ def apply_assignment(record: Appointment | AppointmentAddOn, assignment: Assignm
     record.end = assignment.end
     record.staff_id = assignment.staff_id
     record.room_id = assignment.room_id
+
+
+def apply_slot(appointment: Appointment, slot: Slot) -> None:
+    """Store `slot`, whose add-ons are in the order of `appointment.add_ons`."""
+    apply_assignment(appointment, slot.service)
+    for record, assignment in zip(appointment.add_ons, slot.add_ons, strict=True):
+        apply_assignment(record, assignment)
 
 
 def build_appointment_add_on(location: Location, add_on: AddOn, assignment: Assignment) -> AppointmentAddOn:

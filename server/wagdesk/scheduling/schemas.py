@@ -4,6 +4,7 @@ from wagdesk.core.fields import DecimalString
 from wagdesk.core.schemas import NamedRecordSchema, ResponseSchema
 from wagdesk.pets.schemas import PetSummarySchema
 from wagdesk.scheduling.models import AppointmentSource, AppointmentStatus
+from wagdesk.scheduling.slot_search import UnavailabilityReason
 
 
 class AssignmentSchema(ResponseSchema):
@@ -37,3 +38,8 @@ class AppointmentSchema(AssignmentSchema):
     service = fields.Nested(NamedRecordSchema)
     add_ons = fields.List(fields.Nested(AppointmentAddOnSchema))
     estimated_ready_at = fields.DateTime()
+
+
+class UnavailabilitySchema(ResponseSchema):
+    reason = fields.Enum(UnavailabilityReason, by_value=True)
+    message = fields.String()

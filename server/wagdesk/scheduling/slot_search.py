@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 
 from wagdesk.scheduling.assignment import assign_slot, list_matching_rooms, list_skilled_staff, round_up_time
-from wagdesk.scheduling.day_schedule import DaySchedule, Requirement, Slot
+from wagdesk.scheduling.day_schedule import DaySchedule, Interval, Requirement, Slot
 
 # Every UTC offset in use is a multiple of this, so the steps fall on local quarter hours.
 SLOT_STEP = timedelta(minutes=15)
@@ -74,5 +74,17 @@ def explain_unavailability(
         return missing_resource
     empty_schedule = replace(schedule, assignments_by_participant={})
     if find_earliest_slot(empty_schedule, service, add_ons, now) is None:
+        return UnavailabilityReason.CLOSING_SOON
+    return UnavailabilityReason.FULLY_BOOKED
+
+
+def explain_add_on_unavailability(
+    schedule: DaySchedule, slot: Slot, add_on: Requirement, now: datetime
+) -> UnavailabilityReason:
+    """Return why `assign_add_on` returned None for the same arguments."""
+    if missing_resource := find_missing_resource(schedule, [add_on]):
+        return missing_resource
+    start = max(slot.ready_at, now)
+    if not schedule.is_open_during(Interval(start, start + add_on.duration)):
         return UnavailabilityReason.CLOSING_SOON
     return UnavailabilityReason.FULLY_BOOKED
