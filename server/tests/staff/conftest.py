@@ -1,7 +1,8 @@
 import pytest
 
-from tests.clients import create_staff_client
+from tests.clients import create_client, create_staff_client
 from tests.factories import StaffFactory
+from wagdesk.auth.tokens import create_device_token
 
 
 @pytest.fixture
@@ -12,3 +13,9 @@ def staff(location):
 @pytest.fixture
 def staff_client(device, staff):
     return create_staff_client(device, staff)
+
+
+@pytest.fixture
+def badge_client(device, device_client, staff):
+    session = device_client.post("/staff/identify", json={"badgeToken": staff.badge_token}).json
+    return create_client(create_device_token(device), session["sessionToken"])

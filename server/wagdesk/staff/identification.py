@@ -46,8 +46,6 @@ def identify_staff(device: Device, pin: str | None = None, badge_token: str | No
 
 
 def find_staff_by_pin(location_id: UUID, pin: str) -> Staff | None:
-    if not pin.isascii():
-        return None
     return find_active_staff(location_id, Staff.pin_hash == hash_staff_pin(location_id, pin))
 
 

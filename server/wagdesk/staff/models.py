@@ -1,20 +1,46 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
+from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, and_, text
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, UniqueConstraint, and_, or_, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wagdesk.core.database import LocationRecord
+from wagdesk.core.local_time import get_now
 from wagdesk.core.qr_codes import generate_qr_token
+from wagdesk.staff.durations import count_minutes
+
+if TYPE_CHECKING:
+    from wagdesk.auth.models import Device
 
 # An entry that has been open for longer is a forgotten clock-out.
 MAX_SHIFT_DURATION = timedelta(hours=16)
+# The limit for an entry whose times are typed in.
+MAX_ENTRY_DURATION = timedelta(hours=24)
 
 
 class ClockMethod(StrEnum):
     QR = "qr"
     PIN = "pin"
+    MANUAL = "manual"
+
+
+class ClockAction(StrEnum):
+    IN = "in"
+    OUT = "out"
+
+
+class RejectionReason(StrEnum):
+    MALFORMED_EVENT = "malformed_event"
+    UNKNOWN_PIN = "unknown_pin"
+    UNKNOWN_BADGE = "unknown_badge"
+    PIN_LIMIT_REACHED = "pin_limit_reached"
+    IMPLAUSIBLE_TIME = "implausible_time"
+    ALREADY_CLOCKED_IN = "already_clocked_in"
+    NOT_CLOCKED_IN = "not_clocked_in"
+    STALE_ENTRY = "stale_entry"
+    ENTRY_OVERLAP = "entry_overlap"
 
 
 class Staff(LocationRecord):
@@ -38,6 +64,8 @@ class TimeEntry(LocationRecord):
         Index("uq_time_entries_open", "staff_id", unique=True, postgresql_where=text("clock_out IS NULL")),
         Index(None, "location_id", "clock_in"),
         Index(None, "staff_id", "clock_in"),
+        Index("ix_time_entries_open", "location_id", postgresql_where=text("clock_out IS NULL")),
+        Index("ix_time_entries_needs_review", "location_id", postgresql_where=text("needs_review")),
         CheckConstraint("clock_out >= clock_in", name="duration_not_negative"),
     )
 
@@ -48,8 +76,81 @@ class TimeEntry(LocationRecord):
     needs_review: Mapped[bool] = mapped_column(default=False)
 
     staff: Mapped[Staff] = relationship()
+    corrections: Mapped[list["TimeEntryCorrection"]] = relationship(order_by="TimeEntryCorrection.created_at")
+
+    @property
+    def duration_min(self) -> int | None:
+        return count_minutes(self.clock_in, self.clock_out) if self.clock_out else None
+
+    @property
+    def latest_clock_out(self) -> datetime:
+        return min(self.clock_in + MAX_ENTRY_DURATION, get_now())
+
+    @property
+    def stale(self) -> bool:
+        return self.is_stale_at(get_now())
+
+    @property
+    def pending_review(self) -> bool:
+        return self.needs_review or self.stale
+
+    def is_stale_at(self, instant: datetime) -> bool:
+        return self.clock_out is None and instant - self.clock_in > MAX_SHIFT_DURATION
 
     @classmethod
     def filter_on_duty(cls, now: datetime) -> ColumnElement[bool]:
         """Match the entries that are open and not stale at `now`."""
         return and_(cls.clock_out.is_(None), cls.clock_in >= now - MAX_SHIFT_DURATION)
+
+    @classmethod
+    def filter_pending_review(cls, now: datetime) -> ColumnElement[bool]:
+        """Match the entries that are marked for review or stale at `now`."""
+        return or_(cls.needs_review, and_(cls.clock_out.is_(None), ~cls.filter_on_duty(now)))
+
+
+class TimeEntryCorrection(LocationRecord):
+    """The times that an entry had before a manager changed it. Both are null if the manager added it."""
+
+    __tablename__ = "time_entry_corrections"
+
+    time_entry_id: Mapped[UUID] = mapped_column(ForeignKey("time_entries.id"), index=True)
+    previous_clock_in: Mapped[datetime | None]
+    previous_clock_out: Mapped[datetime | None]
+    reason: Mapped[str]
+
+
+class ClockEvent(LocationRecord):
+    """One press of Clock In or Clock Out, stored under the device's `event_id` so that it applies once.
+
+    A rejected event holds whichever values were readable, and never the PIN or the badge token.
+    """
+
+    __tablename__ = "clock_events"
+    __table_args__ = (
+        UniqueConstraint("location_id", "event_id"),
+        Index(None, "device_id", "created_at"),
+        Index(
+            "ix_clock_events_pending_review",
+            "location_id",
+            postgresql_where=text("rejection_reason IS NOT NULL AND reviewed_at IS NULL"),
+        ),
+        CheckConstraint("time_entry_id IS NOT NULL OR rejection_reason IS NOT NULL", name="has_outcome"),
+    )
+
+    event_id: Mapped[UUID]
+    device_id: Mapped[UUID] = mapped_column(ForeignKey("devices.id"))
+    staff_id: Mapped[UUID | None] = mapped_column(ForeignKey("staff.id"))
+    action: Mapped[ClockAction | None]
+    method: Mapped[ClockMethod | None]
+    occurred_at: Mapped[datetime | None]
+    time_entry_id: Mapped[UUID | None] = mapped_column(ForeignKey("time_entries.id"))
+    rejection_reason: Mapped[RejectionReason | None]
+    reviewed_at: Mapped[datetime | None]
+
+    device: Mapped["Device"] = relationship()
+    staff: Mapped[Staff | None] = relationship()
+    time_entry: Mapped[TimeEntry | None] = relationship()
+
+    @classmethod
+    def filter_pending_review(cls) -> ColumnElement[bool]:
+        return and_(cls.rejection_reason.is_not(None), cls.reviewed_at.is_(None))

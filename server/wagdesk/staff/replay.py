@@ -1,0 +1,101 @@
+"""Replay of the clock events that a device queued while it was offline."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import func, select
+
+from wagdesk.auth.models import Device
+from wagdesk.core.database import db
+from wagdesk.core.local_time import get_day_bounds, get_now
+from wagdesk.core.records import insert_record
+from wagdesk.locations.operations import lock_schedule
+from wagdesk.staff.clock import find_clock_event
+from wagdesk.staff.identification import find_staff_by_badge, find_staff_by_pin
+from wagdesk.staff.models import ClockAction, ClockEvent, ClockMethod, RejectionReason, Staff, TimeEntry
+from wagdesk.staff.time_entries import ClockRefusedError, apply_clock_action
+
+MAX_EVENT_AGE = timedelta(days=14)
+MAX_CLOCK_SKEW = timedelta(minutes=5)
+MAX_UNKNOWN_PINS_PER_DAY = 5
+
+
+@dataclass(frozen=True)
+class QueuedEvent:
+    """An event as the device sent it. A value that was missing or invalid is None."""
+
+    event_id: UUID | None = None
+    action: ClockAction | None = None
+    occurred_at: datetime | None = None
+    pin: str | None = None
+    badge_token: str | None = None
+
+    @property
+    def method(self) -> ClockMethod | None:
+        if self.pin is not None:
+            return ClockMethod.PIN
+        return None if self.badge_token is None else ClockMethod.QR
+
+
+def replay_events(device: Device, events: Sequence[QueuedEvent]) -> None:
+    """Apply or reject each new event, in the order given."""
+    lock_schedule(device.location)
+    for event in events:
+        if event.event_id is None or find_clock_event(device.location_id, event.event_id) is None:
+            store_event(device, event)
+
+
+def store_event(device: Device, event: QueuedEvent) -> None:
+    staff = find_event_staff(device, event)
+    outcome = apply_event(device, staff, event)
+    insert_record(
+        ClockEvent(
+            location_id=device.location_id,
+            event_id=event.event_id or uuid4(),
+            device_id=device.id,
+            staff=staff,
+            action=event.action,
+            method=event.method,
+            occurred_at=event.occurred_at,
+            time_entry=outcome if isinstance(outcome, TimeEntry) else None,
+            rejection_reason=outcome if isinstance(outcome, RejectionReason) else None,
+        )
+    )
+
+
+def find_event_staff(device: Device, event: QueuedEvent) -> Staff | None:
+    if event.pin is not None:
+        return find_staff_by_pin(device.location_id, event.pin)
+    return find_staff_by_badge(device.location_id, event.badge_token or "")
+
+
+def apply_event(device: Device, staff: Staff | None, event: QueuedEvent) -> TimeEntry | RejectionReason:
+    if event.event_id is None or event.action is None or event.method is None:
+        return RejectionReason.MALFORMED_EVENT
+    if staff is None:
+        return (
+            RejectionReason.UNKNOWN_PIN if event.method is ClockMethod.PIN else RejectionReason.UNKNOWN_BADGE
+        )
+    # Replay bypasses the pad's lockout, so it needs its own limit on guesses.
+    if event.method is ClockMethod.PIN and count_unknown_pins_today(device) >= MAX_UNKNOWN_PINS_PER_DAY:
+        return RejectionReason.PIN_LIMIT_REACHED
+    now = get_now()
+    if event.occurred_at is None or not now - MAX_EVENT_AGE <= event.occurred_at <= now + MAX_CLOCK_SKEW:
+        return RejectionReason.IMPLAUSIBLE_TIME
+    try:
+        return apply_clock_action(staff, event.action, event.method, min(event.occurred_at, now))
+    except ClockRefusedError as error:
+        return error.reason
+
+
+def count_unknown_pins_today(device: Device) -> int:
+    """Count by the time of receipt, because the device chooses `occurred_at`."""
+    day_start, _ = get_day_bounds(device.location.today, device.location.timezone)
+    query = select(func.count()).where(
+        ClockEvent.device_id == device.id,
+        ClockEvent.created_at >= day_start,
+        ClockEvent.rejection_reason == RejectionReason.UNKNOWN_PIN,
+    )
+    return db.session.scalars(query).one()
