@@ -193,7 +193,7 @@ def upgrade() -> None:
         sa.Column("staff_id", sa.Uuid(), nullable=True),
         sa.Column(
             "staff_method",
-            sa.Enum("qr", "pin", name="clockmethod", native_enum=False, length=32),
+            sa.Enum("qr", "pin", "manual", name="clockmethod", native_enum=False, length=32),
             nullable=True,
         ),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
@@ -398,7 +398,9 @@ def upgrade() -> None:
         sa.Column("clock_in", sa.DateTime(timezone=True), nullable=False),
         sa.Column("clock_out", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
-            "method", sa.Enum("qr", "pin", name="clockmethod", native_enum=False, length=32), nullable=False
+            "method",
+            sa.Enum("qr", "pin", "manual", name="clockmethod", native_enum=False, length=32),
+            nullable=False,
         ),
         sa.Column("needs_review", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -412,6 +414,20 @@ def upgrade() -> None:
         "time_entries",
         ["location_id", "clock_in"],
         unique=False,
+    )
+    op.create_index(
+        "ix_time_entries_needs_review",
+        "time_entries",
+        ["location_id"],
+        unique=False,
+        postgresql_where=sa.text("needs_review"),
+    )
+    op.create_index(
+        "ix_time_entries_open",
+        "time_entries",
+        ["location_id"],
+        unique=False,
+        postgresql_where=sa.text("clock_out IS NULL"),
     )
     op.create_index(
         op.f("ix_time_entries_staff_id_clock_in"), "time_entries", ["staff_id", "clock_in"], unique=False
@@ -471,6 +487,69 @@ def upgrade() -> None:
         ["end"],
         unique=False,
         postgresql_where=sa.text("status = 'scheduled'"),
+    )
+    op.create_table(
+        "clock_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "action", sa.Enum("in", "out", name="clockaction", native_enum=False, length=32), nullable=True
+        ),
+        sa.Column(
+            "method",
+            sa.Enum("qr", "pin", "manual", name="clockmethod", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("time_entry_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "rejection_reason",
+            sa.Enum(
+                "malformed_event",
+                "unknown_pin",
+                "unknown_badge",
+                "pin_limit_reached",
+                "implausible_time",
+                "already_clocked_in",
+                "not_clocked_in",
+                "stale_entry",
+                "entry_overlap",
+                name="rejectionreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "time_entry_id IS NOT NULL OR rejection_reason IS NOT NULL",
+            name=op.f("ck_clock_events_has_outcome"),
+        ),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_clock_events_device_id")),
+        sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_clock_events_location_id")),
+        sa.ForeignKeyConstraint(["staff_id"], ["staff.id"], name=op.f("fk_clock_events_staff_id")),
+        sa.ForeignKeyConstraint(
+            ["time_entry_id"], ["time_entries.id"], name=op.f("fk_clock_events_time_entry_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clock_events")),
+        sa.UniqueConstraint("location_id", "event_id", name=op.f("uq_clock_events_location_id_event_id")),
+    )
+    op.create_index(
+        op.f("ix_clock_events_device_id_created_at"),
+        "clock_events",
+        ["device_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_clock_events_pending_review",
+        "clock_events",
+        ["location_id"],
+        unique=False,
+        postgresql_where=sa.text("rejection_reason IS NOT NULL AND reviewed_at IS NULL"),
     )
     op.create_table(
         "memberships",
@@ -558,6 +637,29 @@ def upgrade() -> None:
         ["created_at"],
         unique=False,
         postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "time_entry_corrections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("time_entry_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_clock_in", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("previous_clock_out", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["location_id"], ["locations.id"], name=op.f("fk_time_entry_corrections_location_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["time_entry_id"], ["time_entries.id"], name=op.f("fk_time_entry_corrections_time_entry_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_entry_corrections")),
+    )
+    op.create_index(
+        op.f("ix_time_entry_corrections_time_entry_id"),
+        "time_entry_corrections",
+        ["time_entry_id"],
+        unique=False,
     )
     op.create_table(
         "tip_shares",
@@ -706,6 +808,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tip_shares_payment_id"), table_name="tip_shares")
     op.drop_index(op.f("ix_tip_shares_location_id_created_at"), table_name="tip_shares")
     op.drop_table("tip_shares")
+    op.drop_index(op.f("ix_time_entry_corrections_time_entry_id"), table_name="time_entry_corrections")
+    op.drop_table("time_entry_corrections")
     op.drop_index("ix_refunds_pending", table_name="refunds", postgresql_where=sa.text("status = 'pending'"))
     op.drop_index(op.f("ix_refunds_location_id_created_at"), table_name="refunds")
     op.drop_table("refunds")
@@ -719,6 +823,13 @@ def downgrade() -> None:
     )
     op.drop_table("memberships")
     op.drop_index(
+        "ix_clock_events_pending_review",
+        table_name="clock_events",
+        postgresql_where=sa.text("rejection_reason IS NOT NULL AND reviewed_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_clock_events_device_id_created_at"), table_name="clock_events")
+    op.drop_table("clock_events")
+    op.drop_index(
         "ix_appointments_scheduled",
         table_name="appointments",
         postgresql_where=sa.text("status = 'scheduled'"),
@@ -730,6 +841,12 @@ def downgrade() -> None:
         "uq_time_entries_open", table_name="time_entries", postgresql_where=sa.text("clock_out IS NULL")
     )
     op.drop_index(op.f("ix_time_entries_staff_id_clock_in"), table_name="time_entries")
+    op.drop_index(
+        "ix_time_entries_open", table_name="time_entries", postgresql_where=sa.text("clock_out IS NULL")
+    )
+    op.drop_index(
+        "ix_time_entries_needs_review", table_name="time_entries", postgresql_where=sa.text("needs_review")
+    )
     op.drop_index(op.f("ix_time_entries_location_id_clock_in"), table_name="time_entries")
     op.drop_table("time_entries")
     op.drop_table("saved_cards")
