@@ -116,6 +116,21 @@ def upgrade() -> None:
         sa.Column("waiver_accepted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("payment_customer_ref", sa.Text(), nullable=True),
         sa.Column("owner_qr_token", sa.Text(), nullable=False),
+        sa.Column(
+            "sort_name",
+            sa.Text(),
+            sa.Computed("lower(first_name || ' ' || last_name)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_terms",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "array_to_tsvector(array_remove(regexp_split_to_array(lower(regexp_replace(normalize(first_name||','||last_name||','||coalesce(email,'')||','||right(substr(phone,2),3)||','||right(substr(phone,2),4)||','||right(substr(phone,2),5)||','||right(substr(phone,2),6)||','||right(substr(phone,2),7)||','||right(substr(phone,2),8)||','||right(substr(phone,2),9)||','||right(substr(phone,2),10)||','||right(substr(phone,2),11)||','||right(substr(phone,2),12)||','||right(substr(phone,2),13)||','||right(substr(phone,2),14)||','||right(substr(phone,2),15),NFD),'[\\u0300-\\u036f]','','g')),'[\\s,\\u0027\\u2019-]+'),''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("phone ~ '^[+][1-9][0-9]+$'", name=op.f("ck_owners_phone_e164")),
         sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_owners_location_id")),
@@ -123,6 +138,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("location_id", "email", name=op.f("uq_owners_location_id_email")),
         sa.UniqueConstraint("location_id", "phone", name=op.f("uq_owners_location_id_phone")),
         sa.UniqueConstraint("owner_qr_token", name=op.f("uq_owners_owner_qr_token")),
+    )
+    op.create_index(
+        op.f("ix_owners_location_id_sort_name_id"), "owners", ["location_id", "sort_name", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_owners_search_terms"),
+        "owners",
+        ["search_terms"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
     )
     op.create_table(
         "rooms",
@@ -366,6 +392,15 @@ def upgrade() -> None:
         sa.Column("notes", sa.Text(), nullable=True),
         sa.Column("photo_id", sa.Uuid(), nullable=True),
         sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_terms",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "array_to_tsvector(array_remove(regexp_split_to_array(lower(regexp_replace(normalize(name,NFD),'[\\u0300-\\u036f]','','g')),'[\\s,\\u0027\\u2019-]+'),''))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("weight_kg > 0", name=op.f("ck_pets_weight_positive")),
         sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_pets_location_id")),
@@ -373,6 +408,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pets")),
     )
     op.create_index(op.f("ix_pets_owner_id"), "pets", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_pets_search_terms"),
+        "pets",
+        ["search_terms"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
     op.create_table(
         "saved_cards",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -850,6 +893,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_time_entries_location_id_clock_in"), table_name="time_entries")
     op.drop_table("time_entries")
     op.drop_table("saved_cards")
+    op.drop_index(
+        op.f("ix_pets_search_terms"),
+        table_name="pets",
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
     op.drop_index(op.f("ix_pets_owner_id"), table_name="pets")
     op.drop_table("pets")
     op.drop_index(
@@ -872,6 +921,13 @@ def downgrade() -> None:
     op.drop_table("services")
     op.drop_index(op.f("ix_rooms_location_id"), table_name="rooms")
     op.drop_table("rooms")
+    op.drop_index(
+        op.f("ix_owners_search_terms"),
+        table_name="owners",
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.drop_index(op.f("ix_owners_location_id_sort_name_id"), table_name="owners")
     op.drop_table("owners")
     op.drop_index(
         "ix_outbox_messages_unsent", table_name="outbox_messages", postgresql_where=sa.text("sent_at IS NULL")

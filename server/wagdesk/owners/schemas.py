@@ -4,6 +4,10 @@ from marshmallow import ValidationError, fields, validates_schema
 
 from wagdesk.core.fields import Digits, Email, Text
 from wagdesk.core.schemas import RequestSchema, ResponseSchema
+from wagdesk.owners.models import OwnerField
+
+# The capacity of a QR code: any code held up to the camera is answered with `pass_not_recognized`.
+MAX_SCANNED_LENGTH = 7089
 
 
 def validate_waiver(accepted: bool) -> None:
@@ -30,6 +34,10 @@ class OwnerVerificationSchema(RequestSchema):
     last_four = Digits(4, 4, required=True)
 
 
+class OwnerPassInputSchema(RequestSchema):
+    owner_qr_token = Text(MAX_SCANNED_LENGTH, required=True)
+
+
 class OwnerRegistrationSchema(RequestSchema):
     first_name = Text(60, required=True)
     last_name = Text(60, required=True)
@@ -39,12 +47,19 @@ class OwnerRegistrationSchema(RequestSchema):
     waiver_accepted = fields.Boolean(required=True, validate=validate_waiver)
 
 
+class OwnerMissingDetailsSchema(RequestSchema):
+    email = Email()
+    emergency_contact = Text(200)
+    waiver_accepted = fields.Boolean(validate=validate_waiver)
+
+
 class OwnerProfileSchema(ResponseSchema):
     id = fields.UUID()
     first_name = fields.String()
     masked_name = fields.String()
     masked_phone = fields.String()
     masked_email = fields.String(allow_none=True)
+    missing_fields = fields.List(fields.Enum(OwnerField, by_value=True))
 
 
 class OwnerSessionSchema(ResponseSchema):

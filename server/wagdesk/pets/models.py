@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wagdesk.core.database import LocationRecord
 from wagdesk.owners.models import Owner
+from wagdesk.owners.search_terms import create_search_column, create_search_index
 
 
 class Species(StrEnum):
@@ -36,7 +37,7 @@ class PetField(StrEnum):
 
 class Pet(LocationRecord):
     __tablename__ = "pets"
-    __table_args__ = (CheckConstraint("weight_kg > 0", name="weight_positive"),)
+    __table_args__ = (CheckConstraint("weight_kg > 0", name="weight_positive"), create_search_index())
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("owners.id"), index=True)
     name: Mapped[str]
@@ -54,5 +55,6 @@ class Pet(LocationRecord):
     # Kept on the pet so that lists can show portraits without reading the photos table.
     photo_id: Mapped[UUID | None]
     archived: Mapped[bool] = mapped_column(default=False)
+    search_terms: Mapped[str] = create_search_column("name")
 
     owner: Mapped[Owner] = relationship()
