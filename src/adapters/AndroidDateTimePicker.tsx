@@ -26,6 +26,8 @@ export function AndroidDateTimePicker({
 
     DateTimePickerAndroid.open({
       ...options,
+      // The default calendar hides its year list behind the header, so people page through months.
+      display: 'spinner',
       onValueChange: (_event, selection) => handleClose(selection),
       onDismiss: () => handleClose(null),
       onError: () => handleClose(null),

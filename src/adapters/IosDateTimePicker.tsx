@@ -16,15 +16,19 @@ export function IosDateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps) {
-  const [value, setValue] = useState(initialValue);
+  const options = buildPickerOptions(mode, initialValue, maximumDate);
+  const [selection, setSelection] = useState(options.value);
+  const footer = <Button label="Done" onPress={() => onConfirm(formatPickerValue(mode, selection))} />;
+
   return (
-    <Sheet footer={<Button label="Done" onPress={() => onConfirm(value)} />} onClose={onCancel} title={title}>
+    <Sheet footer={footer} onClose={onCancel} title={title}>
       <SystemDateTimePicker
-        {...buildPickerOptions(mode, value, maximumDate)}
+        {...options}
         display="spinner"
-        onValueChange={(_event, selection) => setValue(formatPickerValue(mode, selection))}
+        onValueChange={(_event, value) => setSelection(value)}
         style={styles.spinner}
         themeVariant="light"
+        value={selection}
       />
     </Sheet>
   );

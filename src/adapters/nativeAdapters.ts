@@ -1,8 +1,5 @@
-import { Platform } from 'react-native';
-
-import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { CardEntryView } from './CardEntryView';
-import { IosDateTimePicker } from './IosDateTimePicker';
+import { DateTimePicker } from './DateTimePicker';
 import { KioskMode } from './KioskMode';
 import { PhotoCamera } from './PhotoCamera';
 import { pickCsvFile } from './pickCsvFile';
@@ -20,7 +17,7 @@ export const nativeAdapters: DeviceAdapters = {
   shareCsvFile,
   printHtml,
   KioskMode,
-  DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
+  DateTimePicker,
   QrScanner,
   PhotoCamera,
   CardEntryView,

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { createLocalFile } from './localFile';
+import { createLocalFile } from './temporaryFiles';
 import type { LocalFile } from './types';
 
 /** Android's document providers disagree on the type of a `.csv` file and grey out unlisted types. */

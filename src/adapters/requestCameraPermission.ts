@@ -1,6 +1,8 @@
 import { Camera } from 'expo-camera';
 
 export async function requestCameraPermission(): Promise<boolean> {
-  const permission = await Camera.requestCameraPermissionsAsync();
-  return permission.granted;
+  const currentPermission = await Camera.getCameraPermissionsAsync();
+  if (currentPermission.granted) return true;
+  const requestedPermission = await Camera.requestCameraPermissionsAsync();
+  return requestedPermission.granted;
 }

@@ -52,7 +52,7 @@ export type DeviceAdapters = {
   shareCsvFile: (fileName: string, content: string) => Promise<void>;
   /** Also resolves if the person cancels. */
   printHtml: (html: string) => Promise<void>;
-  /** Hides the system bars and keeps the screen awake while mounted. */
+  /** Mount it once. Hides the system bars, keeps the screen awake and deletes an earlier run's files. */
   KioskMode: ComponentType;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   QrScanner: ComponentType<QrScannerProps>;
