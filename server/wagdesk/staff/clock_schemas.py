@@ -8,7 +8,7 @@ from wagdesk.staff.identification import StaffCredentialSchema
 from wagdesk.staff.models import ClockAction, ClockMethod
 from wagdesk.staff.replay import QueuedEvent
 
-MAX_REPLAYED_EVENTS = 200
+MAX_REPLAYED_EVENTS = 100
 
 
 class TimeEntrySchema(ResponseSchema):

@@ -1,8 +1,9 @@
 """Replay of the clock events that a device queued while it was offline."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cache, partial
 from uuid import UUID, uuid4
 
 from sqlalchemy import func, select
@@ -12,7 +13,6 @@ from wagdesk.core.database import db
 from wagdesk.core.local_time import get_day_bounds, get_now
 from wagdesk.core.records import insert_record
 from wagdesk.locations.operations import lock_schedule
-from wagdesk.staff.clock import find_clock_event
 from wagdesk.staff.identification import find_staff_by_badge, find_staff_by_pin
 from wagdesk.staff.models import ClockAction, ClockEvent, ClockMethod, RejectionReason, Staff, TimeEntry
 from wagdesk.staff.time_entries import ClockRefusedError, apply_clock_action
@@ -42,14 +42,33 @@ class QueuedEvent:
 def replay_events(device: Device, events: Sequence[QueuedEvent]) -> None:
     """Apply or reject each new event, in the order given."""
     lock_schedule(device.location)
+    unknown_pin_count = count_unknown_pins_today(device)
+    find_staff = cache(partial(find_credential_holder, device.location_id))
+    for event in filter_new_events(device.location_id, events):
+        staff = find_staff(event.pin, event.badge_token)
+        outcome = apply_event(staff, event, unknown_pin_count)
+        store_event(device, staff, event, outcome)
+        if outcome is RejectionReason.UNKNOWN_PIN:
+            unknown_pin_count += 1
+
+
+def filter_new_events(location_id: UUID, events: Sequence[QueuedEvent]) -> Iterator[QueuedEvent]:
+    """Skip each event whose `event_id` is already stored or occurs earlier in `events`."""
+    query = select(ClockEvent.event_id).where(
+        ClockEvent.location_id == location_id,
+        ClockEvent.event_id.in_([event.event_id for event in events if event.event_id]),
+    )
+    seen_event_ids = set(db.session.scalars(query))
     for event in events:
-        if event.event_id is None or find_clock_event(device.location_id, event.event_id) is None:
-            store_event(device, event)
+        if event.event_id not in seen_event_ids:
+            yield event
+        if event.event_id:
+            seen_event_ids.add(event.event_id)
 
 
-def store_event(device: Device, event: QueuedEvent) -> None:
-    staff = find_event_staff(device, event)
-    outcome = apply_event(device, staff, event)
+def store_event(
+    device: Device, staff: Staff | None, event: QueuedEvent, outcome: TimeEntry | RejectionReason
+) -> None:
     insert_record(
         ClockEvent(
             location_id=device.location_id,
@@ -65,13 +84,15 @@ def store_event(device: Device, event: QueuedEvent) -> None:
     )
 
 
-def find_event_staff(device: Device, event: QueuedEvent) -> Staff | None:
-    if event.pin is not None:
-        return find_staff_by_pin(device.location_id, event.pin)
-    return find_staff_by_badge(device.location_id, event.badge_token or "")
+def find_credential_holder(location_id: UUID, pin: str | None, badge_token: str | None) -> Staff | None:
+    if pin is not None:
+        return find_staff_by_pin(location_id, pin)
+    return find_staff_by_badge(location_id, badge_token or "")
 
 
-def apply_event(device: Device, staff: Staff | None, event: QueuedEvent) -> TimeEntry | RejectionReason:
+def apply_event(
+    staff: Staff | None, event: QueuedEvent, unknown_pin_count: int
+) -> TimeEntry | RejectionReason:
     if event.event_id is None or event.action is None or event.method is None:
         return RejectionReason.MALFORMED_EVENT
     if staff is None:
@@ -79,7 +100,7 @@ def apply_event(device: Device, staff: Staff | None, event: QueuedEvent) -> Time
             RejectionReason.UNKNOWN_PIN if event.method is ClockMethod.PIN else RejectionReason.UNKNOWN_BADGE
         )
     # Replay bypasses the pad's lockout, so it needs its own limit on guesses.
-    if event.method is ClockMethod.PIN and count_unknown_pins_today(device) >= MAX_UNKNOWN_PINS_PER_DAY:
+    if event.method is ClockMethod.PIN and unknown_pin_count >= MAX_UNKNOWN_PINS_PER_DAY:
         return RejectionReason.PIN_LIMIT_REACHED
     now = get_now()
     if event.occurred_at is None or not now - MAX_EVENT_AGE <= event.occurred_at <= now + MAX_CLOCK_SKEW:
