@@ -67,6 +67,12 @@ def test_move_mails_both_times(desk_client, appointment, mailer):
     assert "at 10:20 AM has moved to:\n\nMonday, Jan 11, 2027 at 2:00 PM" in message.body
 
 
+def test_repeated_move_mails_once(desk_client, appointment, mailer):
+    move_appointment(desk_client, appointment, "14:00")
+    assert move_appointment(desk_client, appointment, "14:00").status_code == 200
+    assert len(mailer.messages) == 1
+
+
 def test_cancellation_records_who_and_why(desk_client, appointment):
     assert cancel_appointment(desk_client, appointment, reason="Owner called").json["status"] == "cancelled"
     [change] = list_changes([appointment.id])

@@ -48,6 +48,9 @@ def move_appointment(
     lock_schedule(location)
     appointment = load_appointment(location, appointment_id)
     require_status(appointment, AppointmentStatus.SCHEDULED, AppointmentStatus.NO_SHOW)
+    is_unchanged = start == appointment.start and staff_id in {None, appointment.staff_id}
+    if is_unchanged and appointment.status is AppointmentStatus.SCHEDULED:
+        return appointment
     pet, service = appointment.pet, appointment.service
     if pet.archived or service.archived:
         archived_name = pet.name if pet.archived else service.name
