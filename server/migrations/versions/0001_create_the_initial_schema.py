@@ -752,6 +752,12 @@ def upgrade() -> None:
             "appointment_id", "add_on_id", name=op.f("uq_appointment_add_ons_appointment_id_add_on_id")
         ),
     )
+    op.create_index(
+        op.f("ix_appointment_add_ons_location_id_start"),
+        "appointment_add_ons",
+        ["location_id", "start"],
+        unique=False,
+    )
     op.create_table(
         "visits",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -847,6 +853,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_visits_owner_id_checked_in_at"), table_name="visits")
     op.drop_index("ix_visits_open", table_name="visits", postgresql_where=sa.text("status = 'open'"))
     op.drop_table("visits")
+    op.drop_index(op.f("ix_appointment_add_ons_location_id_start"), table_name="appointment_add_ons")
     op.drop_table("appointment_add_ons")
     op.drop_index(op.f("ix_tip_shares_payment_id"), table_name="tip_shares")
     op.drop_index(op.f("ix_tip_shares_location_id_created_at"), table_name="tip_shares")

@@ -17,6 +17,7 @@ from tests.scheduling.support import (
     set_opening_hours,
 )
 from tests.support import count_rows, get_error, parse_local_time
+from tests.visits.support import add_pending_payment
 from wagdesk.core.local_time import get_now
 from wagdesk.scheduling.models import AppointmentAddOn, AppointmentStatus
 
@@ -74,6 +75,21 @@ def test_repeated_request_returns_the_stored_add_on(owner_client, appointment, n
 def test_add_on_after_the_service_has_ended_starts_now(owner_client, finished_visit, nail_trim):
     response = post_add_on(owner_client, finished_visit.appointment, nail_trim)
     assert format_local_time(response.json["start"]) == "10:00"
+
+
+def test_add_on_of_a_visit_from_an_earlier_day_occupies_staff(owner_client, pet, service, groomer, nail_trim):
+    visit = VisitFactory(
+        pet=pet, appointment__service=service, appointment__start=get_now() - timedelta(days=3)
+    )
+    post_add_on(owner_client, visit.appointment, nail_trim)
+    assert format_local_time(owner_client.get("/walkin/next-opening").json["start"]) == "10:15"
+
+
+@pytest.mark.parametrize("send_request", [post_add_on, delete_add_on])
+def test_add_ons_cannot_change_during_a_payment(owner_client, pet, finished_visit, nail_trim, send_request):
+    add_pending_payment(pet, visit=finished_visit)
+    response = send_request(owner_client, finished_visit.appointment, nail_trim)
+    assert get_error(response) == (409, "payment_in_progress")
 
 
 def test_add_on_clears_the_ready_mark(owner_client, finished_visit, nail_trim):

@@ -64,6 +64,7 @@ class AppointmentAddOn(LocationRecord):
     __tablename__ = "appointment_add_ons"
     __table_args__ = (
         UniqueConstraint("appointment_id", "add_on_id"),
+        Index(None, "location_id", "start"),
         CheckConstraint('"end" > start', name="duration_positive"),
     )
 

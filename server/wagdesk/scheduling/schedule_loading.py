@@ -33,12 +33,12 @@ def select_assignments(
         Appointment.id,
         Appointment.status == AppointmentStatus.CHECKED_OUT,
     ).where(
-        Appointment.location_id == bindparam("location_id"),
+        model.location_id == bindparam("location_id"),
+        model.start >= bindparam("earliest_start"),
+        model.start < bindparam("day_end"),
+        model.end > bindparam("day_start"),
         Appointment.status != AppointmentStatus.CANCELLED,
         Appointment.status != AppointmentStatus.NO_SHOW,
-        Appointment.start >= bindparam("earliest_start"),
-        Appointment.start < bindparam("day_end"),
-        model.end > bindparam("day_start"),
     )
 
 
