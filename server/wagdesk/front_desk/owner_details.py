@@ -5,7 +5,6 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload
 
 from wagdesk.audit.models import AuditEntry
 from wagdesk.audit.operations import list_changes
@@ -15,6 +14,7 @@ from wagdesk.core.local_time import get_now
 from wagdesk.core.records import list_page
 from wagdesk.core.views import RecordView
 from wagdesk.memberships.models import Membership
+from wagdesk.memberships.operations import list_owner_memberships
 from wagdesk.owners.models import Owner, OwnerField
 from wagdesk.owners.operations import list_missing_fields
 from wagdesk.pets.models import Pet
@@ -42,21 +42,11 @@ def build_owner_details(owner: Owner) -> OwnerDetails:
         owner,
         missing_fields=list_missing_fields(owner),
         pets=list_pets(owner),
-        memberships=list_memberships(pet_ids),
+        memberships=list_owner_memberships(owner),
         upcoming_appointments=list_upcoming_appointments(pet_ids),
         locked_until=get_lockout_end(OWNER_LAST_FOUR, owner.id),
         changes=list_changes([owner.id, *pet_ids]),
     )
-
-
-def list_memberships(pet_ids: list[UUID]) -> list[Membership]:
-    query = (
-        select(Membership)
-        .where(Membership.pet_id.in_(pet_ids))
-        .options(joinedload(Membership.plan), joinedload(Membership.pet))
-        .order_by(Membership.ends_on.desc())
-    )
-    return list(db.session.scalars(query))
 
 
 def list_upcoming_appointments(pet_ids: list[UUID]) -> list[Appointment]:
