@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.factories import OwnerFactory, PetFactory
+from tests.factories import MembershipFactory, OwnerFactory, PetFactory
 from tests.support import get_error, get_invalid_fields
 
 
@@ -93,3 +93,11 @@ def test_pet_of_another_owner_is_not_found(desk_client, location, owner, method)
     response = desk_client.open(f"/admin/owners/{owner.id}/pets/{other_pet.id}", method=method, json={})
 
     assert get_error(response) == (404, "not_found")
+
+
+def test_cancelled_membership_is_in_the_history(admin_client, pet, get_history):
+    membership = MembershipFactory(pet=pet)
+
+    admin_client.post(f"/admin/memberships/{membership.id}/cancel", json={"reason": "Moved away"})
+
+    assert get_history() == ["Manager: Cancelled Daycare Club for Biscuit"]

@@ -38,14 +38,15 @@ class OwnerDetails(RecordView[Owner]):
 
 def build_owner_details(owner: Owner) -> OwnerDetails:
     pet_ids = list(db.session.scalars(select(Pet.id).where(Pet.owner_id == owner.id)))
+    memberships = list_owner_memberships(owner)
     return OwnerDetails(
         owner,
         missing_fields=list_missing_fields(owner),
         pets=list_pets(owner),
-        memberships=list_owner_memberships(owner),
+        memberships=memberships,
         upcoming_appointments=list_upcoming_appointments(pet_ids),
         locked_until=get_lockout_end(OWNER_LAST_FOUR, owner.id),
-        changes=list_changes([owner.id, *pet_ids]),
+        changes=list_changes([owner.id, *pet_ids, *(membership.id for membership in memberships)]),
     )
 
 
