@@ -35,10 +35,12 @@ button:active { opacity: 0.8; }
   <p class="note">Test mode: no money moves. <span>4000 0000 0000 0002</span> is declined and any other number is approved.</p>
 </form>
 <script>
+  const keepDigits = (text) => text.replace(/\D/g, "");
+  const padMonth = (text) => text.replace(/^([2-9]|1\/)/, "0$1");
   const formatters = {
-    card_number: (digits) => digits.replace(/(\d{4})(?=\d)/g, "$1 "),
-    expiry: (digits) => digits.replace(/^[2-9]/, "0$&").replace(/^(\d{2})(?=\d)/, "$1 / "),
-    cvc: (digits) => digits,
+    card_number: (text) => keepDigits(text).replace(/(\d{4})(?=\d)/g, "$1 "),
+    expiry: (text) => keepDigits(padMonth(text)).replace(/^(\d{2})(?=\d)/, "$1 / "),
+    cvc: keepDigits,
   };
 
   document.forms[0].addEventListener("input", ({ target: input }) => {
@@ -46,7 +48,7 @@ button:active { opacity: 0.8; }
     document.getElementById(`${input.name}_error`)?.remove();
     // Setting the value moves the caret to the end, so an edit in the middle is left as typed.
     if (input.selectionStart === input.value.length) {
-      input.value = formatters[input.name](input.value.replace(/\D/g, ""));
+      input.value = formatters[input.name](input.value);
     }
   });
 </script>

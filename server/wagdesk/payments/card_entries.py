@@ -6,6 +6,7 @@ from datetime import timedelta
 from enum import StrEnum
 from uuid import UUID
 
+from flask import url_for
 from sqlalchemy import delete, select
 
 from wagdesk.core.database import db
@@ -31,6 +32,10 @@ class CardEntryStatus(StrEnum):
 @dataclass(frozen=True)
 class CardEntryView(RecordView[CardEntry]):
     card: Card | None
+
+    @property
+    def url(self) -> str:
+        return url_for("cards.get_card_page", page_token=self.record.page_token, _external=True)
 
     @property
     def status(self) -> CardEntryStatus:

@@ -10,7 +10,6 @@ from wagdesk.core.csv_export import CsvExport, build_csv_export
 from wagdesk.core.database import db
 from wagdesk.locations.models import Location
 from wagdesk.payments.models import Payment, Refund
-from wagdesk.payments.receipts import describe_method
 from wagdesk.payments.reports import Period, filter_succeeded, resolve_period
 
 COLUMNS = (
@@ -60,7 +59,7 @@ def build_row(record: Payment | Refund, local_time: datetime) -> list[object]:
         "Receipt": payment.receipt_number,
         "Owner": payment.owner.full_name,
         "Purpose": payment.purpose.title(),
-        "Method": describe_method(payment),
+        "Method": payment.method_label,
         "Currency": payment.currency,
         **(build_payment_cells(record) if isinstance(record, Payment) else build_refund_cells(record)),
     }

@@ -36,6 +36,9 @@ class PaymentMethod(StrEnum):
     TERMINAL = "terminal"
 
 
+MANUAL_METHOD_LABELS = {PaymentMethod.CASH: "Cash", PaymentMethod.TERMINAL: "Card terminal"}
+
+
 class StoredLineItem(TypedDict):
     """A line item as it was quoted, so that later catalog edits change no receipt."""
 
@@ -94,6 +97,16 @@ class Payment(LocationRecord):
     def receipt_number(self) -> str:
         """The prefix keeps a spreadsheet from reading a value like 12345E67 as a number."""
         return f"R-{self.id.hex[:8].upper()}"
+
+    @property
+    def method_label(self) -> str:
+        return MANUAL_METHOD_LABELS.get(self.method) or f"{self.card_brand} •••• {self.last_four}"
+
+    @property
+    def failure_message(self) -> str | None:
+        if self.status is not PaymentStatus.FAILED:
+            return None
+        return "That card was declined." if self.provider_intent_id else "That payment didn't go through."
 
     @property
     def refunded_amount(self) -> Decimal:

@@ -6,13 +6,7 @@ from wagdesk.core.errors import ConflictError
 from wagdesk.core.local_time import format_date, format_time, get_local_date
 from wagdesk.core.money import format_money
 from wagdesk.notifications.operations import queue_mail
-from wagdesk.payments.models import Payment, PaymentMethod, PaymentStatus, Refund
-
-MANUAL_METHOD_LABELS = {PaymentMethod.CASH: "Cash", PaymentMethod.TERMINAL: "Card terminal"}
-
-
-def describe_method(payment: Payment) -> str:
-    return MANUAL_METHOD_LABELS.get(payment.method) or f"{payment.card_brand} •••• {payment.last_four}"
+from wagdesk.payments.models import Payment, PaymentStatus, Refund
 
 
 def queue_receipt(payment: Payment) -> None:
@@ -45,7 +39,6 @@ def queue_payment_mail(
         template_name,
         payment=payment,
         refund=refund,
-        method_label=describe_method(payment),
         payment_date=format_date(get_local_date(payment.created_at, location.timezone)),
         payment_time=format_time(payment.created_at, location.timezone),
         format_amount=lambda amount: format_money(Decimal(amount), payment.currency),

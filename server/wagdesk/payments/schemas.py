@@ -1,29 +1,12 @@
 """What an owner sees of quotes, cards and payments."""
 
-from typing import Any
-
-from flask import url_for
 from marshmallow import fields
 
 from wagdesk.core.fields import DecimalString
 from wagdesk.core.schemas import ResponseSchema
-from wagdesk.payments.card_entries import CardEntryStatus, CardEntryView
-from wagdesk.payments.models import Payment, PaymentMethod, PaymentPurpose, PaymentStatus
-from wagdesk.payments.receipts import describe_method
+from wagdesk.payments.card_entries import CardEntryStatus
+from wagdesk.payments.models import PaymentMethod, PaymentPurpose, PaymentStatus
 from wagdesk.visits.quote_schemas import QuoteSchema
-
-# OpenAPI cannot infer the type of a `fields.Function`.
-STRING_TYPE: dict[str, Any] = {"type": "string"}
-
-
-def build_card_page_url(card_entry: CardEntryView) -> str:
-    return url_for("cards.get_card_page", page_token=card_entry.record.page_token, _external=True)
-
-
-def describe_failure(payment: Payment) -> str | None:
-    if payment.status is not PaymentStatus.FAILED:
-        return None
-    return "That card was declined." if payment.provider_intent_id else "That payment didn't go through."
 
 
 class TipOptionSchema(ResponseSchema):
@@ -52,7 +35,7 @@ class SavedCardSchema(CardSummarySchema):
 
 class CardEntrySchema(ResponseSchema):
     id = fields.UUID()
-    url = fields.Function(build_card_page_url, metadata=STRING_TYPE)
+    url = fields.String()
     status = fields.Enum(CardEntryStatus, by_value=True)
     card = fields.Nested(CardSummarySchema, allow_none=True)
     expires_at = fields.DateTime()
@@ -63,12 +46,10 @@ class PaymentSchema(ResponseSchema):
     owner_id = fields.UUID()
     receipt_number = fields.String()
     status = fields.Enum(PaymentStatus, by_value=True)
-    failure_message = fields.Function(
-        describe_failure, allow_none=True, metadata={"type": ["string", "null"]}
-    )
+    failure_message = fields.String(allow_none=True)
     purpose = fields.Enum(PaymentPurpose, by_value=True)
     method = fields.Enum(PaymentMethod, by_value=True)
-    method_label = fields.Function(describe_method, metadata=STRING_TYPE)
+    method_label = fields.String()
     provider_intent_id = fields.String(allow_none=True)
     last_four = fields.String(allow_none=True)
     subtotal = DecimalString()

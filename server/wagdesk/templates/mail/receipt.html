@@ -24,5 +24,5 @@
   {{ render_total("Total paid", payment.amount, "font-size:20px;font-weight:700") }}
   {% if payment.refunded_amount %}{{ render_total("Refunded", payment.refunded_amount) }}{% endif %}
 </table>
-<p style="margin:20px 0 0;padding:12px 16px;background:#EEF3FF;border-radius:14px">Paid by: {{ method_label }}</p>
+<p style="margin:20px 0 0;padding:12px 16px;background:#EEF3FF;border-radius:14px">Paid by: {{ payment.method_label }}</p>
 {% endblock %}
