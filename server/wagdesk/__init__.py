@@ -17,6 +17,7 @@ from wagdesk.core.database import db
 from wagdesk.core.error_handlers import register_error_handlers
 from wagdesk.core.jobs import init_celery
 from wagdesk.core.transactions import finish_request_transaction
+from wagdesk.front_desk.live_updates import init_live_updates
 from wagdesk.notifications.mailer import Mailer, init_mailer
 from wagdesk.payments.gateway import PaymentGateway
 from wagdesk.payments.gateway_access import init_payment_gateway
@@ -40,6 +41,7 @@ def create_app(
     init_celery(app)
     init_payment_gateway(app, payment_gateway)
     init_mailer(app, mailer)
+    init_live_updates(app)
 
     api = create_api(app)
     for module in import_feature_modules("routes"):

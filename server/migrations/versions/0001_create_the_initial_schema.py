@@ -434,6 +434,44 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "staff_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "general",
+                "lookup",
+                "registration",
+                "pets",
+                "check_in",
+                "add_ons",
+                "walk_in",
+                "membership",
+                "check_out",
+                "payment",
+                name="alerttopic",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("dismissed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_staff_alerts_device_id")),
+        sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_staff_alerts_location_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_alerts")),
+    )
+    op.create_index(
+        "uq_staff_alerts_open",
+        "staff_alerts",
+        ["location_id", "device_id"],
+        unique=True,
+        postgresql_where=sa.text("dismissed_at IS NULL"),
+    )
+    op.create_table(
         "time_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("location_id", sa.Uuid(), nullable=False),
@@ -839,9 +877,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("visit_id", name=op.f("uq_payment_claims_visit_id")),
     )
     op.create_index(op.f("ix_payment_claims_payment_id"), "payment_claims", ["payment_id"], unique=False)
+    op.create_table(
+        "ready_notices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_ready_notices_location_id")),
+        sa.ForeignKeyConstraint(["visit_id"], ["visits.id"], name=op.f("fk_ready_notices_visit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ready_notices")),
+        sa.UniqueConstraint("visit_id", name=op.f("uq_ready_notices_visit_id")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("ready_notices")
     op.drop_index(op.f("ix_payment_claims_payment_id"), table_name="payment_claims")
     op.drop_table("payment_claims")
     op.drop_index("uq_visits_open_service", table_name="visits", postgresql_where=sa.text("status = 'open'"))
@@ -899,6 +949,10 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_time_entries_location_id_clock_in"), table_name="time_entries")
     op.drop_table("time_entries")
+    op.drop_index(
+        "uq_staff_alerts_open", table_name="staff_alerts", postgresql_where=sa.text("dismissed_at IS NULL")
+    )
+    op.drop_table("staff_alerts")
     op.drop_table("saved_cards")
     op.drop_index(
         op.f("ix_pets_search_terms"),
