@@ -105,6 +105,59 @@ def upgrade() -> None:
         postgresql_where=sa.text("sent_at IS NULL"),
     )
     op.create_table(
+        "owner_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "date_order",
+            sa.Enum("mdy", "dmy", "ymd", name="dateorder", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "weight_unit", sa.Enum("lb", "kg", name="weightunit", native_enum=False, length=32), nullable=True
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "uploaded",
+                "previewing",
+                "preview_failed",
+                "ready",
+                "importing",
+                "import_failed",
+                "completed",
+                name="importstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("job_id", sa.Uuid(), nullable=True),
+        sa.Column("progress_percent", sa.Integer(), nullable=False),
+        sa.Column("report", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column(
+            "error_code",
+            sa.Enum(
+                "date_order_required",
+                "weight_unit_required",
+                "interrupted",
+                name="importerrorcode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["location_id"], ["locations.id"], name=op.f("fk_owner_imports_location_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_owner_imports")),
+        sa.UniqueConstraint("job_id", name=op.f("uq_owner_imports_job_id")),
+    )
+    op.create_table(
         "owners",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("location_id", sa.Uuid(), nullable=False),
@@ -990,6 +1043,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_owners_location_id_sort_name_id"), table_name="owners")
     op.drop_table("owners")
+    op.drop_table("owner_imports")
     op.drop_index(
         "ix_outbox_messages_unsent", table_name="outbox_messages", postgresql_where=sa.text("sent_at IS NULL")
     )

@@ -1,0 +1,99 @@
+"""The import itself, shared by the Admin routes and `flask import-owners`."""
+
+from collections.abc import Callable
+from uuid import UUID
+
+from sqlalchemy import func, insert, select
+
+from wagdesk.core.database import db
+from wagdesk.imports.cells import CellReader, FileContext, build_file_context
+from wagdesk.imports.csv_table import Row, Table, has_text
+from wagdesk.imports.drafts import ParsedRow
+from wagdesk.imports.errors import InvalidRowError
+from wagdesk.imports.matching import Household, create_empty_plan
+from wagdesk.imports.options import ImportOptions
+from wagdesk.imports.owner_cells import read_owner
+from wagdesk.imports.pet_cells import read_pets
+from wagdesk.imports.reports import ImportReport, SkippedRow, build_report
+from wagdesk.locations.models import Location
+from wagdesk.owners.models import Owner
+from wagdesk.owners.operations import refuse_duplicate_contacts
+from wagdesk.pets.models import Pet
+
+BATCH_SIZE = 1_000
+# The share of an import's duration that is spent before the first insert.
+PARSING_PERCENT = 55
+
+
+def import_table(
+    location: Location,
+    table: Table,
+    options: ImportOptions,
+    *,
+    dry_run: bool,
+    report_progress: Callable[[int], None] = lambda percent: None,
+) -> ImportReport:
+    """Insert the new owners and pets of `table` in the caller's transaction, unless `dry_run`."""
+    context = build_file_context(location, table, options)
+    parsing_percent = 100 if dry_run else PARSING_PERCENT
+    parsed_rows, skipped_rows = [], []
+    for index, row in enumerate(table):
+        if index % BATCH_SIZE == 0:
+            report_progress(parsing_percent * index // table.row_count)
+        try:
+            parsed_rows.append(parse_row(row, context))
+        except InvalidRowError as error:
+            skipped_rows.append(SkippedRow(row.line_number, str(error)))
+
+    if not dry_run:
+        lock_imports(location.id)
+    plan = create_empty_plan(location.id)
+    for parsed_row in parsed_rows:
+        try:
+            plan.add_row(parsed_row)
+        except InvalidRowError as error:
+            skipped_rows.append(SkippedRow(parsed_row.line_number, str(error)))
+
+    if not dry_run:
+        households = list(plan.listed_households.values())
+        for index in range(0, len(households), BATCH_SIZE):
+            report_progress(PARSING_PERCENT + (100 - PARSING_PERCENT) * index // len(households))
+            insert_households(location.id, households[index : index + BATCH_SIZE])
+    return build_report(table, plan, skipped_rows)
+
+
+def parse_row(row: Row, context: FileContext) -> ParsedRow:
+    if has_text(row.cells[len(row.header.cells) :]):
+        raise InvalidRowError(
+            "This row has more cells than there are column names. "
+            "Put quotation marks around any cell that contains the separator."
+        )
+    reader = CellReader(row, context)
+    return ParsedRow(row.line_number, read_owner(reader), read_pets(reader), reader.notices)
+
+
+def lock_imports(location_id: UUID) -> None:
+    """Serialize a location's imports until the transaction ends; kiosks are not blocked.
+
+    No constraint makes a pet's name unique, so two concurrent imports would each add the same pet.
+    """
+    lock_key = func.hashtextextended(f"owner_imports:{location_id}", 0)
+    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+
+
+def insert_households(location_id: UUID, households: list[Household]) -> None:
+    owner_values = [
+        {"id": household.owner_id, "location_id": location_id, **vars(household.owner)}
+        for household in households
+        if household.is_new
+    ]
+    pet_values = [
+        {"owner_id": household.owner_id, "location_id": location_id, **vars(pet)}
+        for household in households
+        for pet in household.new_pets
+    ]
+    with refuse_duplicate_contacts():
+        for model, values in ((Owner, owner_values), (Pet, pet_values)):
+            if values:
+                # Without render_nulls, every change in which values are None starts a new statement.
+                db.session.execute(insert(model).execution_options(render_nulls=True), values)
