@@ -46,6 +46,9 @@ class ApiErrorDetailsSchema(Schema):
     attempts_left = fields.Integer(data_key="attemptsLeft")
     retry_after_sec = fields.Integer(data_key="retryAfterSec")
     missing_fields = fields.List(fields.String(), data_key="missingFields")
+    reason = fields.String()
+    next_start = fields.DateTime(data_key="nextStart", allow_none=True)
+    total = fields.String()
 
 
 class ApiErrorSchema(ResponseSchema):

@@ -9,7 +9,7 @@ from wagdesk.catalog.models import MembershipPlan, Service
 from wagdesk.core.database import db
 from wagdesk.core.errors import ConflictError, InvalidFieldsError
 from wagdesk.core.local_time import get_now
-from wagdesk.core.records import get_record, insert_record, update_record
+from wagdesk.core.records import get_record, insert_record, lock_record, update_record
 from wagdesk.core.views import RecordView
 from wagdesk.locations.models import Location
 from wagdesk.locations.operations import lock_schedule
@@ -65,6 +65,7 @@ def validate_birth_date(location: Location, details: Mapping[str, Any]) -> None:
 def archive_pet(owner: Owner, pet_id: UUID) -> None:
     lock_schedule(owner.location)
     pet = get_owner_pet(owner, pet_id)
+    lock_record(pet)
     dependencies = {
         "is checked in right now": exists().where(Visit.pet_id == pet.id, Visit.status == VisitStatus.OPEN),
         "has an upcoming appointment": exists().where(
