@@ -4,4 +4,4 @@ export const radii = { input: 14, button: 18, card: 22, tile: 24, sheet: 28, pan
 
 export const sizes = { touchTarget: 48, control: 56, keypadKey: 68, column: 600 } as const;
 
-export const breakpoints = { wideWidth: 900, shortHeight: 760 } as const;
+export const breakpoints = { tabletWidth: 700, wideWidth: 900, shortHeight: 760 } as const;

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -27,6 +27,8 @@ export type FormSubmission = {
   hasUnsavedChanges: boolean;
   /** The latest failure that belongs to no field, for an `ErrorNotice`. */
   submitError: unknown;
+  /** Calls `navigate` without the question about unsaved changes, as after deleting the edited record. */
+  exitForm: (navigate: () => void) => void;
 };
 
 export type ApiForm<Values extends FieldValues, Parsed = Values> = UseFormReturn<Values, unknown, Parsed> &
@@ -47,7 +49,7 @@ export function useApiForm<Values extends FieldValues, Parsed extends FieldValue
   });
   const { subscribe, clearErrors, formState } = form;
   const [submitError, setSubmitError] = useState<unknown>(null);
-  const [success, setSuccess] = useState<{ result: Result } | null>(null);
+  const [pendingExit, setPendingExit] = useState<{ run: () => void } | null>(null);
 
   useEffect(
     () =>
@@ -60,13 +62,17 @@ export function useApiForm<Values extends FieldValues, Parsed extends FieldValue
     [subscribe, clearErrors],
   );
 
-  const handleSuccess = useEffectEvent((result: Result) => onSuccess?.(result));
   useEffect(() => {
-    if (!success) return undefined;
+    if (!pendingExit) return undefined;
     // Deferred until the navigator has seen that the screen no longer prevents its removal.
-    const timer = setTimeout(() => handleSuccess(success.result));
+    const timer = setTimeout(pendingExit.run);
     return () => clearTimeout(timer);
-  }, [success]);
+  }, [pendingExit]);
+
+  function exitForm(navigate: () => void) {
+    form.reset(form.getValues());
+    setPendingExit({ run: navigate });
+  }
 
   function showError(error: unknown) {
     const fieldErrors = Object.entries(getApiError(error).details.fields ?? {})
@@ -82,8 +88,7 @@ export function useApiForm<Values extends FieldValues, Parsed extends FieldValue
     setSubmitError(null);
     try {
       const result = await onSubmit(values);
-      form.reset(form.getValues());
-      setSuccess({ result });
+      exitForm(() => onSuccess?.(result));
     } catch (error) {
       showError(error);
     }
@@ -97,5 +102,6 @@ export function useApiForm<Values extends FieldValues, Parsed extends FieldValue
     isSubmitting: formState.isSubmitting,
     hasUnsavedChanges: formState.isDirty,
     submitError,
+    exitForm,
   };
 }

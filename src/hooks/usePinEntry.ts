@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
-import { getApiError, getErrorMessage } from '@/services/api';
-import { formatCountdown } from '@/utils/dates';
+import { getErrorMessage } from '@/services/api';
 
-import { useCountdown } from './useCountdown';
+import { useLockout } from './useLockout';
 
 const MIN_LENGTH = 4;
 
@@ -31,9 +30,7 @@ export function usePinEntry({ maxLength, onSubmit }: PinEntryOptions): PinEntry 
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string>();
   const [failureCount, setFailureCount] = useState(0);
-  const [lockedUntil, setLockedUntil] = useState<number | null>(null);
-  const lockedSeconds = useCountdown(lockedUntil);
-  const isLocked = lockedSeconds > 0;
+  const lockout = useLockout();
 
   async function submitCode(submittedCode: string) {
     setIsSubmitting(true);
@@ -41,9 +38,7 @@ export function usePinEntry({ maxLength, onSubmit }: PinEntryOptions): PinEntry 
       await onSubmit(submittedCode);
       setFailureMessage(undefined);
     } catch (error) {
-      const { retryAfterSec } = getApiError(error).details;
-      setLockedUntil(retryAfterSec ? Date.now() + retryAfterSec * 1000 : null);
-      setFailureMessage(retryAfterSec ? undefined : getErrorMessage(error));
+      setFailureMessage(lockout.startIfLocked(error) ? undefined : getErrorMessage(error));
       setFailureCount((count) => count + 1);
     }
     setCode('');
@@ -59,13 +54,11 @@ export function usePinEntry({ maxLength, onSubmit }: PinEntryOptions): PinEntry 
   return {
     code,
     maxLength,
-    errorMessage: isLocked
-      ? `Too many tries. Try again in ${formatCountdown(lockedSeconds)}.`
-      : failureMessage,
+    errorMessage: lockout.message ?? failureMessage,
     failureCount,
-    isLocked,
+    isLocked: lockout.isLocked,
     isSubmitting,
-    canSubmit: code.length >= MIN_LENGTH && !isLocked,
+    canSubmit: code.length >= MIN_LENGTH && !lockout.isLocked,
     changeCode,
     submit: () => void submitCode(code),
   };

@@ -7,6 +7,15 @@ export const queryClient: QueryClient = new QueryClient({
     queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
   },
   // A write changes what lists show, and a refusal often means that they were out of date.
-  // A query opts out of this refetch with `staleTime: 'static'`.
-  mutationCache: new MutationCache({ onSettled: () => void queryClient.invalidateQueries() }),
+  // A query opts out of this refetch with `staleTime: 'static'`, and a mutation with `meta.isReadOnly`.
+  mutationCache: new MutationCache({
+    onSettled: (_data, _error, _variables, _result, mutation) => {
+      if (!mutation.meta?.isReadOnly) void queryClient.invalidateQueries();
+    },
+  }),
 });
+
+/** Resolves once the refetch after a write has finished, so that the next screen opens with current data. */
+export function waitForRefetch(): Promise<void> {
+  return queryClient.refetchQueries({ type: 'active', fetchStatus: 'fetching' }, { cancelRefetch: false });
+}

@@ -28,3 +28,13 @@ export function selectFlow(flow: OwnerFlow): void {
 export function clearSessionStore(): void {
   useSessionStore.setState(({ resetCount }) => ({ session: null, flow: null, resetCount: resetCount + 1 }));
 }
+
+export function getSelectedFlow(): OwnerFlow {
+  return useSessionStore.getState().flow ?? 'register';
+}
+
+export function updateSessionOwner(owner: OwnerProfile): void {
+  useSessionStore.setState(({ session }) =>
+    session?.kind === 'owner' ? { session: { ...session, owner } } : {},
+  );
+}

@@ -37,3 +37,8 @@ export function getInstant(wallClock: WallClock, timeZone: string): string {
 function parseAsUtc({ date, time }: WallClock): number {
   return Date.parse(`${date}T${time}:00Z`);
 }
+
+/** Formats "America/New_York" as "New York, America". */
+export function formatTimeZone(timeZone: string): string {
+  return timeZone.replaceAll('_', ' ').split('/').reverse().join(', ');
+}

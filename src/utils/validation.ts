@@ -32,3 +32,6 @@ export const integerText = z
   .min(1, REQUIRED_MESSAGE)
   .regex(/^\d+$/, 'Enter a whole number.')
   .transform(Number);
+
+/** A staff or admin PIN. */
+export const pinText = z.string().regex(/^\d{4,6}$/, 'Enter 4 to 6 digits.');

@@ -1,5 +1,5 @@
 export * from './ConfirmSheet';
-export * from './FormSheet';
+export * from './DestructiveAction';
 export * from './Sheet';
 export * from './SheetHost';
 export * from './UnsavedChangesGuard';

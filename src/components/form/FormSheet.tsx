@@ -1,10 +1,9 @@
 import { type PropsWithChildren, useState } from 'react';
 
-import { Button, ErrorNotice } from '@/components/common';
+import { DiscardChangesSheet, Sheet } from '@/components/modal';
 import type { FormSubmission } from '@/hooks/useApiForm';
 
-import { Sheet } from './Sheet';
-import { DiscardChangesSheet } from './UnsavedChangesGuard';
+import { SubmitButton } from './SubmitButton';
 
 type FormSheetProps = PropsWithChildren<{
   title: string;
@@ -14,7 +13,7 @@ type FormSheetProps = PropsWithChildren<{
   destructive?: boolean;
 }>;
 
-/** A short form in a sheet, with its submit button and error. Closing it after an edit asks first. */
+/** A short form in a sheet. Closing it after an edit asks first. */
 export function FormSheet({
   title,
   form,
@@ -24,22 +23,12 @@ export function FormSheet({
   children,
 }: FormSheetProps) {
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const footer = (
-    <>
-      <ErrorNotice error={form.submitError} onRetry={form.submit} />
-      <Button
-        label={submitLabel}
-        loading={form.isSubmitting}
-        onPress={form.submit}
-        variant={destructive ? 'destructive' : 'primary'}
-      />
-    </>
-  );
-
   return (
     <>
       <Sheet
-        footer={footer}
+        footer={
+          <SubmitButton form={form} label={submitLabel} variant={destructive ? 'destructive' : 'primary'} />
+        }
         onClose={form.hasUnsavedChanges ? () => setIsConfirmingClose(true) : onClose}
         title={title}
       >

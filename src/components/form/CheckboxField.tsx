@@ -1,0 +1,22 @@
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { CheckMark, ChoiceCard, ItemSummary } from '@/components/common';
+
+import { FieldFrame } from './FieldFrame';
+import type { FieldProps } from './types';
+
+export function CheckboxField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  label,
+  hint,
+}: FieldProps<Values, Parsed>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame error={fieldState.error?.message}>
+      <ChoiceCard onPress={() => field.onChange(!field.value)} role="checkbox" selected={field.value}>
+        <ItemSummary subtitle={hint} title={label} trailing={<CheckMark checked={field.value} />} />
+      </ChoiceCard>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Divider, Icon, Text, Touchable } from '@/components/common';
+import { Sheet } from '@/components/modal';
+import { sizes, spacing } from '@/constants';
+
+import { Input } from './Input';
+import type { Option } from './types';
+
+type SearchSheetProps = {
+  title: string;
+  options: readonly Option<string>[];
+  selectedValue: string | null;
+  /** Also offers the typed text itself. */
+  allowCustomValue?: boolean;
+  onSelect: (value: string) => void;
+  onClose: () => void;
+};
+
+export function SearchSheet({
+  title,
+  options,
+  selectedValue,
+  allowCustomValue = false,
+  onSelect,
+  onClose,
+}: SearchSheetProps) {
+  const [searchText, setSearchText] = useState('');
+  const customValue = searchText.trim();
+  const query = customValue.toLowerCase();
+  const matches = options.filter(({ label }) => label.toLowerCase().includes(query));
+  if (allowCustomValue && query && !matches.some(({ label }) => label.toLowerCase() === query)) {
+    matches.push({ value: customValue, label: `Use “${customValue}”` });
+  }
+
+  return (
+    <Sheet onClose={onClose} scrollable={false} title={title}>
+      <Input
+        icon="search"
+        label="Search"
+        onChangeText={setSearchText}
+        placeholder={allowCustomValue ? 'Search, or type your own' : 'Search'}
+        value={searchText}
+      />
+      <FlashList
+        data={matches}
+        ItemSeparatorComponent={Divider}
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={(option) => option.value}
+        ListEmptyComponent={
+          <Text align="center" color="textMuted">
+            {query ? 'Nothing matches. Try fewer letters.' : 'Start typing above.'}
+          </Text>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <Touchable onPress={() => onSelect(item.value)} style={styles.option}>
+            <Text style={styles.label} weight={item.value === selectedValue ? 'bold' : 'regular'}>
+              {item.label}
+            </Text>
+            {item.value === selectedValue && <Icon color="primary" name="checkmark" />}
+          </Touchable>
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.xs,
+  },
+  label: { flex: 1 },
+});

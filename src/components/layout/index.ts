@@ -1,0 +1,6 @@
+export * from './AdminScreen';
+export * from './Backdrop';
+export * from './ConfirmationScreen';
+export * from './ScreenBody';
+export * from './ScreenFrame';
+export * from './StepScreen';

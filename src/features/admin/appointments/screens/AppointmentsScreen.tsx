@@ -1,0 +1,5 @@
+import { AdminScreen } from '@/components/layout';
+
+export function AppointmentsScreen() {
+  return <AdminScreen title="Appointments" />;
+}

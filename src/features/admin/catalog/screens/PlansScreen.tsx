@@ -1,0 +1,5 @@
+import { AdminScreen } from '@/components/layout';
+
+export function PlansScreen() {
+  return <AdminScreen title="Plans" />;
+}

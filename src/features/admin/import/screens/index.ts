@@ -1,0 +1,5 @@
+import { OwnerImportScreen } from './OwnerImportScreen';
+
+export const importScreens = {
+  OwnerImport: OwnerImportScreen,
+};

@@ -1,0 +1,5 @@
+import { PaymentsScreen } from './PaymentsScreen';
+
+export const paymentAdminScreens = {
+  Payments: PaymentsScreen,
+};

@@ -1,0 +1,5 @@
+import { AdminScreen } from '@/components/layout';
+
+export function SettingsScreen() {
+  return <AdminScreen title="Settings" />;
+}

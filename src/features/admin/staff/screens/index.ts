@@ -1,0 +1,5 @@
+import { StaffScreen } from './StaffScreen';
+
+export const staffAdminScreens = {
+  Staff: StaffScreen,
+};

@@ -1,0 +1,5 @@
+import { AdminScreen } from '@/components/layout';
+
+export function TimesheetScreen() {
+  return <AdminScreen title="Timesheet" />;
+}

@@ -1,0 +1,5 @@
+import { TimesheetScreen } from './TimesheetScreen';
+
+export const timesheetScreens = {
+  Timesheet: TimesheetScreen,
+};

@@ -1,0 +1,5 @@
+import { CheckInScreen } from './CheckInScreen';
+
+export const checkInScreens = {
+  CheckIn: CheckInScreen,
+};

@@ -1,0 +1,5 @@
+import { CheckOutScreen } from './CheckOutScreen';
+
+export const checkOutScreens = {
+  CheckOut: CheckOutScreen,
+};

@@ -1,0 +1,30 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { Button, type ButtonProps, ErrorNotice, Notice } from '@/components/common';
+import { callStaffMutation, type StaffAlertInput } from '@/services/api';
+
+type CallStaffButtonProps = StaffAlertInput & Pick<ButtonProps, 'size' | 'variant'>;
+
+/** The way out of a dead end: raises an alert on Today. */
+export function CallStaffButton({ topic, size, variant = 'outline' }: CallStaffButtonProps) {
+  const callStaff = useMutation(callStaffMutation());
+
+  if (callStaff.isSuccess) {
+    return (
+      <Notice message="Someone will be with you shortly." title="We've told our staff." tone="success" />
+    );
+  }
+  return (
+    <>
+      <ErrorNotice error={callStaff.error} />
+      <Button
+        icon="notifications-outline"
+        label="Call staff"
+        loading={callStaff.isPending}
+        onPress={() => callStaff.mutate({ body: { topic } })}
+        size={size}
+        variant={variant}
+      />
+    </>
+  );
+}

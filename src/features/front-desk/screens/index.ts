@@ -1,0 +1,7 @@
+import { AppointmentDetailsScreen } from './AppointmentDetailsScreen';
+import { TodayScreen } from './TodayScreen';
+
+export const frontDeskScreens = {
+  Today: TodayScreen,
+  AppointmentDetails: AppointmentDetailsScreen,
+};

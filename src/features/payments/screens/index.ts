@@ -1,0 +1,5 @@
+import { PaymentScreen } from './PaymentScreen';
+
+export const paymentScreens = {
+  Payment: PaymentScreen,
+};

@@ -1,0 +1,52 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useWatch } from 'react-hook-form';
+
+import { SubmitButton } from '@/components/form';
+import { StepScreen } from '@/components/layout';
+import { DestructiveAction } from '@/components/modal';
+import { useOwner } from '@/hooks/useOwner';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { archivePet, createPetMutation, type Pet, updatePetMutation } from '@/services/api';
+
+import { PetFields } from '../components/PetFields';
+import { usePetForm } from '../hooks/usePetForm';
+
+export function PetEditorScreen({ route }: StaticScreenProps<{ pet?: Pet }>) {
+  const { pet } = route.params;
+  const navigation = useStackNavigation();
+  const owner = useOwner();
+  const createPet = useMutation(createPetMutation());
+  const updatePet = useMutation(updatePetMutation());
+  const form = usePetForm({
+    pet,
+    savePet: (body) =>
+      pet
+        ? updatePet.mutateAsync({ path: { pet_id: pet.id }, body })
+        : createPet.mutateAsync({ path: { owner_id: owner.id }, body }),
+    onSaved: navigation.goBack,
+  });
+  const name = useWatch({ control: form.control, name: 'name' }).trim();
+
+  return (
+    <StepScreen
+      footer={<SubmitButton form={form} label={`Save ${name || 'pet'}`} />}
+      hasUnsavedChanges={form.hasUnsavedChanges}
+      step={2}
+      subtitle={pet ? 'Change anything that is out of date.' : 'Only the name and kind are needed now.'}
+      title={pet ? `About ${pet.name}` : 'Tell us about your pet'}
+    >
+      <PetFields control={form.control} />
+      {pet && (
+        <DestructiveAction
+          confirmLabel="Yes, remove"
+          label={`Remove ${pet.name}`}
+          message="They'll no longer appear in your list. Past visits and receipts are kept."
+          onConfirm={() => archivePet({ path: { pet_id: pet.id } })}
+          onSuccess={() => form.exitForm(navigation.goBack)}
+          title={`Remove ${pet.name}?`}
+        />
+      )}
+    </StepScreen>
+  );
+}

@@ -1,0 +1,7 @@
+import { PetEditorScreen } from './PetEditorScreen';
+import { PetListScreen } from './PetListScreen';
+
+export const petScreens = {
+  PetList: PetListScreen,
+  PetEditor: PetEditorScreen,
+};

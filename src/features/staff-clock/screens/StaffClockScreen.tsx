@@ -1,0 +1,5 @@
+import { StepScreen } from '@/components/layout';
+
+export function StaffClockScreen() {
+  return <StepScreen title="StaffClock" />;
+}

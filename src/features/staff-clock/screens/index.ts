@@ -1,0 +1,5 @@
+import { StaffClockScreen } from './StaffClockScreen';
+
+export const staffClockScreens = {
+  StaffClock: StaffClockScreen,
+};

@@ -1,0 +1,5 @@
+import { StepScreen } from '@/components/layout';
+
+export function WalkInScreen() {
+  return <StepScreen title="WalkIn" />;
+}

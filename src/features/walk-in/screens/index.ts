@@ -1,0 +1,5 @@
+import { WalkInScreen } from './WalkInScreen';
+
+export const walkInScreens = {
+  WalkIn: WalkInScreen,
+};

@@ -1,0 +1,34 @@
+import type { PropsWithChildren } from 'react';
+
+import { Column, Row } from '@/components/common';
+import { ScreenFrame } from '@/components/layout';
+import { SheetHost } from '@/components/modal';
+import { AdminSidebar } from '@/features/admin/components/AdminSidebar';
+import { useIsManager } from '@/features/admin/hooks/useAdminSections';
+import { IdleTimer } from '@/features/session/components/IdleTimer';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useScreenSize } from '@/hooks/useScreenSize';
+
+type AdminLayoutProps = PropsWithChildren<{
+  /** The section opened from the menu; undefined while the menu itself is showing. */
+  sectionScreen: string | undefined;
+}>;
+
+export function AdminLayout({ sectionScreen, children }: AdminLayoutProps) {
+  const { isWide } = useScreenSize();
+  const isManager = useIsManager();
+  useHardwareBack(sectionScreen === undefined);
+
+  return (
+    <SheetHost>
+      <ScreenFrame background="background">
+        <Row align="stretch" fill gap="none">
+          {isWide && <AdminSidebar activeScreen={sectionScreen} />}
+          <Column fill>{children}</Column>
+        </Row>
+      </ScreenFrame>
+      {/* A desk stays open for staff until it is locked or the day ends. */}
+      {isManager && <IdleTimer />}
+    </SheetHost>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './fakeAdapters';
+export * from './fixtures';
+export * from './mockApi';
+export * from './render';

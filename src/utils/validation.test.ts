@@ -1,0 +1,9 @@
+import { decimalText } from './validation';
+
+test('a decimal comma is read as a point', () => {
+  expect(decimalText.parse(' 12,5 ')).toBe('12.5');
+});
+
+test.each(['1,250', '-1', '1e3', '1.2.3'])('%s is refused as a decimal', (text) => {
+  expect(decimalText.safeParse(text).success).toBe(false);
+});
