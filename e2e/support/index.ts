@@ -1,0 +1,5 @@
+export * from './actions';
+export * from './environment';
+export * from './fixtures';
+export * from './salon';
+export * from './screens';
