@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from sqlalchemy import insert
@@ -39,6 +40,13 @@ def fail_after_first_insert(percent):
         raise ConnectionError
 
 
+def register_listed_owner(location_id, trigger_percent, percent):
+    values = {"location_id": location_id, "first_name": "Ada", "last_name": "", "phone": "+14152000000"}
+    if percent == trigger_percent:
+        with db.engine.begin() as connection:
+            connection.execute(insert(Owner).values(values))
+
+
 def test_progress_advances_while_the_job_runs(admin_client, monkeypatch):
     url = create_import_url(admin_client, build_owner_csv(6))
     polled_percents = []
@@ -50,7 +58,7 @@ def test_progress_advances_while_the_job_runs(admin_client, monkeypatch):
     observe_progress(monkeypatch, poll_progress)
     admin_client.post(f"{url}/confirm")
 
-    assert polled_percents == [0, 18, 36, 55, 70, 85]
+    assert polled_percents == [0, 23, 46, 70, 80, 90]
 
 
 def test_failed_job_saves_nothing(admin_client, monkeypatch):
@@ -77,17 +85,20 @@ def test_failed_job_can_be_confirmed_again(admin_client, monkeypatch):
 
 def test_owner_who_registers_during_parsing_is_not_duplicated(admin_client, location, monkeypatch):
     url = create_import_url(admin_client, build_owner_csv(2))
-    values = {"location_id": location.id, "first_name": "Ada", "last_name": "", "phone": "+14152000000"}
+    observe_progress(monkeypatch, partial(register_listed_owner, location.id, 0))
 
-    def register_owner(percent):
-        if percent == 0:
-            with db.engine.begin() as connection:
-                connection.execute(insert(Owner).values(values))
-
-    observe_progress(monkeypatch, register_owner)
     admin_client.post(f"{url}/confirm")
 
     assert (admin_client.get(url).json["report"]["existingOwnerCount"], count_rows(Owner)) == (1, 2)
+
+
+def test_owner_who_registers_after_matching_fails_the_job(admin_client, location, monkeypatch):
+    url = create_import_url(admin_client, build_owner_csv(2))
+    observe_progress(monkeypatch, partial(register_listed_owner, location.id, importer.PARSING_PERCENT))
+
+    admin_client.post(f"{url}/confirm")
+
+    assert (admin_client.get(url).json["status"], count_rows(Owner)) == ("import_failed", 1)
 
 
 def test_concurrent_imports_add_a_pet_once(admin_client, owner):

@@ -100,7 +100,7 @@ def match_columns(headers: Sequence[str]) -> dict[Column, int]:
         indexes.pop(Column.FULL_NAME, None)
     if Column.PET_NAME not in indexes:
         # "pet(breed)" lists pets, although it normalizes to the same label as "Pet breed".
-        if Column.BREED in indexes and "(" in headers[indexes[Column.BREED]]:
+        if Column.BREED in indexes and re.search("[(\uff08]", headers[indexes[Column.BREED]]):
             indexes.setdefault(Column.PET_LIST, indexes[Column.BREED])
         return {column: index for column, index in indexes.items() if column not in PET_DETAIL_COLUMNS}
     indexes.pop(Column.PET_LIST, None)

@@ -7,11 +7,10 @@ import click
 from flask import Blueprint
 
 from wagdesk.core.database import db
-from wagdesk.core.errors import ConflictError
+from wagdesk.core.errors import ApiError
 from wagdesk.core.transactions import commit_transaction
 from wagdesk.imports.csv_table import MAX_FILE_BYTES, read_table
 from wagdesk.imports.drafts import PetDraft
-from wagdesk.imports.errors import ImportFileError
 from wagdesk.imports.importer import import_table
 from wagdesk.imports.models import ImportErrorCode
 from wagdesk.imports.options import DateOrder, ImportOptions, WeightUnit
@@ -61,12 +60,8 @@ def import_owners(
             )
             commit_transaction()
             progress_bar.update(100 - progress_bar.pos)
-    except ImportFileError as error:
+    except ApiError as error:
         raise click.ClickException(error.message + OPTION_HINTS.get(error.code, "")) from None
-    except ConflictError:
-        raise click.ClickException(
-            "An owner in FILE registered during the import. Nothing was saved; run the command again."
-        ) from None
     click.echo("\n".join(format_report(report)))
     click.echo("Dry run: nothing was saved." if dry_run else "Import complete.")
 

@@ -3,26 +3,26 @@
 from collections.abc import Callable
 from uuid import UUID
 
-from sqlalchemy import func, insert, select
+from sqlalchemy import func, select
 
 from wagdesk.core.database import db
+from wagdesk.imports.bulk_insert import insert_households
 from wagdesk.imports.cells import CellReader, FileContext, build_file_context
+from wagdesk.imports.columns import normalize_label
 from wagdesk.imports.csv_table import Row, Table, has_text
 from wagdesk.imports.drafts import ParsedRow
 from wagdesk.imports.errors import InvalidRowError
-from wagdesk.imports.matching import Household, create_empty_plan
+from wagdesk.imports.matching import create_empty_plan
 from wagdesk.imports.options import ImportOptions
 from wagdesk.imports.owner_cells import read_owner
 from wagdesk.imports.pet_cells import read_pets
 from wagdesk.imports.reports import ImportReport, SkippedRow, build_report
+from wagdesk.imports.vocabulary import TOTAL_ROW_LABELS
 from wagdesk.locations.models import Location
-from wagdesk.owners.models import Owner
-from wagdesk.owners.operations import refuse_duplicate_contacts
-from wagdesk.pets.models import Pet
 
 BATCH_SIZE = 1_000
 # The share of an import's duration that is spent before the first insert.
-PARSING_PERCENT = 55
+PARSING_PERCENT = 70
 
 
 def import_table(
@@ -68,6 +68,9 @@ def parse_row(row: Row, context: FileContext) -> ParsedRow:
             "This row has more cells than there are column names. "
             "Put quotation marks around any cell that contains the separator."
         )
+    # A spreadsheet's sum of phone numbers can itself be a valid phone number.
+    if normalize_label(row.cells[0]) in TOTAL_ROW_LABELS:
+        raise InvalidRowError("This is a row of totals, not a customer.")
     reader = CellReader(row, context)
     return ParsedRow(row.line_number, read_owner(reader), read_pets(reader), reader.notices)
 
@@ -79,21 +82,3 @@ def lock_imports(location_id: UUID) -> None:
     """
     lock_key = func.hashtextextended(f"owner_imports:{location_id}", 0)
     db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
-
-
-def insert_households(location_id: UUID, households: list[Household]) -> None:
-    owner_values = [
-        {"id": household.owner_id, "location_id": location_id, **vars(household.owner)}
-        for household in households
-        if household.is_new
-    ]
-    pet_values = [
-        {"owner_id": household.owner_id, "location_id": location_id, **vars(pet)}
-        for household in households
-        for pet in household.new_pets
-    ]
-    with refuse_duplicate_contacts():
-        for model, values in ((Owner, owner_values), (Pet, pet_values)):
-            if values:
-                # Without render_nulls, every change in which values are None starts a new statement.
-                db.session.execute(insert(model).execution_options(render_nulls=True), values)

@@ -1,12 +1,13 @@
 """Matching of parsed rows to a location's owners and pets, and to the file's earlier rows."""
 
+import re
+import unicodedata
 from dataclasses import dataclass, field
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
 from wagdesk.core.database import db
-from wagdesk.imports.columns import normalize_label
 from wagdesk.imports.drafts import OwnerDraft, ParsedRow, PetDraft
 from wagdesk.imports.errors import InvalidRowError
 from wagdesk.imports.notices import NoticeKind, RowNotice
@@ -14,8 +15,10 @@ from wagdesk.owners.models import Owner
 from wagdesk.pets.models import Pet
 from wagdesk.pets.operations import MAX_PETS_PER_OWNER
 
-# An owner's id and a pet's name in lower case.
+# An owner's id and a pet's normalized name.
 PetKey = tuple[UUID, str]
+
+NAME_PUNCTUATION = re.compile(r"[\s.,'’–-]")
 
 
 @dataclass(slots=True)
@@ -119,11 +122,16 @@ def is_same_person(known_owner: OwnerDraft, listed_owner: OwnerDraft) -> bool:
     """Return whether two owners with one phone number also share their e-mail address or name."""
     if listed_owner.email and listed_owner.email == known_owner.email:
         return True
-    return normalize_label(listed_owner.full_name) == normalize_label(known_owner.full_name)
+    return normalize_name(listed_owner.full_name) == normalize_name(known_owner.full_name)
 
 
 def build_pet_key(owner_id: UUID, pet_name: str) -> PetKey:
-    return owner_id, pet_name.casefold()
+    return owner_id, normalize_name(pet_name)
+
+
+def normalize_name(name: str) -> str:
+    """Return `name` without case, spaces or punctuation. Accents and vowel signs still tell names apart."""
+    return NAME_PUNCTUATION.sub("", unicodedata.normalize("NFKC", name).casefold())
 
 
 def create_empty_plan(location_id: UUID) -> ImportPlan:

@@ -5,12 +5,14 @@ import re
 from wagdesk.imports.cells import CellReader, build_cell_error, load_text
 from wagdesk.imports.columns import Column
 from wagdesk.imports.drafts import OwnerDraft
+from wagdesk.imports.emails import BulkEmail
 from wagdesk.imports.errors import InvalidRowError, quote_value
 from wagdesk.imports.notices import NoticeKind
 from wagdesk.owners.phones import parse_phone
 from wagdesk.owners.schemas import OwnerRegistrationSchema
 
 OWNER_FIELDS = OwnerRegistrationSchema().fields
+EMAIL_FIELD = BulkEmail()
 
 # What a spreadsheet writes once it has taken a phone number for a quantity.
 SCIENTIFIC_NUMBER = re.compile(r"\d([.,]\d+)?e\+?\d+", re.IGNORECASE)
@@ -28,7 +30,7 @@ def read_owner(reader: CellReader) -> OwnerDraft:
         first_name=load_text(OWNER_FIELDS["first_name"], Column.FIRST_NAME, first_name),
         last_name=load_text(OWNER_FIELDS["last_name"], Column.LAST_NAME, last_name),
         phone=read_phone(reader),
-        email=load_text(OWNER_FIELDS["email"], Column.EMAIL, reader.read_text(Column.EMAIL)) or None,
+        email=load_text(EMAIL_FIELD, Column.EMAIL, reader.read_text(Column.EMAIL)) or None,
         emergency_contact=emergency_contact or None,
     )
 

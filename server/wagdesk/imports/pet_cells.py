@@ -13,8 +13,10 @@ from wagdesk.pets.schemas import PetInputSchema
 
 PET_FIELDS = PetInputSchema().fields
 
+# The full-width brackets and separators of East Asian keyboards.
+ASCII_PUNCTUATION = str.maketrans("\uff08\uff09\uff0c\u3001\uff1b", "(),,;")
 # One entry of "Waffles(Poodle (Toy)), Olive(Maine Coon); Rex", with the separator that follows it.
-PET_LIST_ENTRY = re.compile(r"(?P<name>[^(),;|\n]*+)(\((?P<breed>([^()]|\([^()]*\))*)\))? *([,;|\n]|\Z)")
+PET_LIST_ENTRY = re.compile(r"(?P<name>[^(),;|\n]*+)(\((?P<breed>([^()]|\([^()]*\))*)\))?\s*([,;|\n]|\Z)")
 
 
 def read_pets(reader: CellReader) -> list[PetDraft]:
@@ -30,7 +32,7 @@ def read_pets(reader: CellReader) -> list[PetDraft]:
 
 
 def read_pet_list(reader: CellReader) -> list[PetDraft]:
-    text = reader.read_text(Column.PET_LIST)
+    text = reader.read_text(Column.PET_LIST).translate(ASCII_PUNCTUATION)
     pets = []
     position = 0
     while position < len(text):
@@ -40,7 +42,7 @@ def read_pet_list(reader: CellReader) -> list[PetDraft]:
             raise build_cell_error(Column.PET_LIST, text, "List pets like Waffles(Poodle), Olive(Siamese).")
         position = entry.end()
         if name := load_text(PET_FIELDS["name"], Column.PET_NAME, entry["name"].strip()):
-            breed = load_text(PET_FIELDS["breed"], Column.BREED, entry["breed"] or "")
+            breed = load_text(PET_FIELDS["breed"], Column.BREED, (entry["breed"] or "").strip())
             pets.append(PetDraft(name, read_species(reader, name, breed), breed or None))
     return pets
 

@@ -1,4 +1,4 @@
-"""The words that customer lists use for a pet's species, sex and breed. Keys are normalized labels."""
+"""The words that have a fixed meaning in customer lists. Labels are as `normalize_label` returns them."""
 
 import re
 from functools import lru_cache
@@ -9,6 +9,8 @@ from wagdesk.pets.models import Sex, Species
 # These mean "no value" in any column. The further `EMPTY_WORDS` are also real names, such as Na and Null.
 EMPTY_SYMBOLS = {"", "-", "--", "–", "—", "?", "n/a", "#n/a", "\\n"}
 EMPTY_WORDS = EMPTY_SYMBOLS | {"na", "n.a.", "nan", "none", "null", "unknown", "0000-00-00"}
+
+TOTAL_ROW_LABELS = {"total", "totals", "subtotal", "grandtotal"}
 
 SPECIES_BY_LABEL = {
     **dict.fromkeys(["dog", "dogs", "canine", "puppy", "k9"], Species.DOG),

@@ -1,9 +1,10 @@
 """Weights in pounds or kilograms, with a decimal point or comma."""
 
 import re
+import unicodedata
 from decimal import Decimal
 
-from wagdesk.imports.columns import KILOGRAMS, POUNDS
+from wagdesk.imports.columns import KILOGRAMS, POUNDS, normalize_label
 from wagdesk.imports.errors import InvalidRowError, quote_value
 from wagdesk.imports.options import WeightUnit
 
@@ -17,13 +18,14 @@ AMBIGUOUS_NUMBER = re.compile(r"[1-9],\d{3}")
 
 def find_weight_unit(text: str) -> WeightUnit | None:
     """Return the unit that a header or a cell names."""
-    if re.search(POUNDS, text, re.IGNORECASE):
+    label = normalize_label(text)
+    if re.search(POUNDS, label):
         return WeightUnit.LB
-    return WeightUnit.KG if re.search(KILOGRAMS, text, re.IGNORECASE) else None
+    return WeightUnit.KG if re.search(KILOGRAMS, label) else None
 
 
 def parse_weight_number(text: str) -> Decimal:
-    match = WEIGHT.fullmatch(text)
+    match = WEIGHT.fullmatch(unicodedata.normalize("NFKC", text))
     if match is None or AMBIGUOUS_NUMBER.fullmatch(match["number"]):
         raise InvalidRowError(
             f"We can't read the weight {quote_value(text)}. Write it like 24.5 lb or 11 kg."
