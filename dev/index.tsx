@@ -1,9 +1,9 @@
+import { nativeAdapters } from '@/adapters/nativeAdapters';
+import { App } from '@/App';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { nativeAdapters } from '@/adapters/nativeAdapters';
-import { App } from '@/App';
 
 import { browserAdapters } from './stand-ins/browserAdapters';
 

@@ -1,9 +1,9 @@
-import { type CSSProperties, useState } from 'react';
 
 import type { DateTimePickerProps } from '@/adapters/types';
 import { Button } from '@/components/common';
 import { Sheet } from '@/components/modal';
 import { colors, radii, sizes, spacing, textStyles } from '@/constants';
+import { type CSSProperties, useState } from 'react';
 
 export function DateTimePicker({
   mode,

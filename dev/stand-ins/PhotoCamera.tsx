@@ -1,7 +1,7 @@
-import { type CSSProperties, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
 import type { LocalFile, PhotoCameraProps } from '@/adapters/types';
 import { colors } from '@/constants';
+import { type CSSProperties, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
 import { createLocalFile } from './files';
 

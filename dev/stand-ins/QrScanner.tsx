@@ -1,9 +1,9 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
 
 import type { QrScannerProps } from '@/adapters/types';
 import { Icon } from '@/components/common';
 import { colors, radii, sizes, spacing, textStyles } from '@/constants';
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 /** Reports the typed text as a scanned code on Enter. */
 export function QrScanner({ onScan }: QrScannerProps) {
