@@ -9,6 +9,7 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 
 import { LockButton } from '../components/LockButton';
 import { useAdminSections, useIsManager } from '../hooks/useAdminSections';
+import { SetupChecklist } from '../settings/components/SetupChecklist';
 
 /** The phone's form of the sidebar. Where the sidebar is showing, Today opens instead. */
 export function AdminMenuScreen() {
@@ -31,6 +32,7 @@ export function AdminMenuScreen() {
       title={isManager ? 'Admin' : 'Front desk'}
       width="form"
     >
+      <SetupChecklist />
       <ListGroup>
         {sections.map(({ screen, title, summary, icon, tone }) => (
           <ListRow
