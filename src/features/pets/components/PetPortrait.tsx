@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '@/constants';
-import { getPetPhotoOptions, type PetSummary } from '@/services/api';
+import type { PetSummary } from '@/services/api';
 
+import { PhotoOverlay } from './PhotoOverlay';
 import { speciesImages } from '../speciesImages';
 
 type PetPortraitProps = {
@@ -18,18 +18,9 @@ export function PetPortrait({ pet, size = 48, selected = false }: PetPortraitPro
   return (
     <View aria-hidden style={[styles.circle, selected && styles.selected, { height: size, width: size }]}>
       <Image source={speciesImages[pet.species]} style={styles.art} />
-      {pet.photoId ? <PortraitPhoto photoId={pet.photoId} /> : null}
+      {pet.photoId ? <PhotoOverlay photoId={pet.photoId} /> : null}
     </View>
   );
-}
-
-/** A data URI keeps the photo out of the image cache on disk. */
-function PortraitPhoto({ photoId }: { photoId: string }) {
-  const { data: photo } = useQuery({
-    ...getPetPhotoOptions({ path: { photo_id: photoId } }),
-    staleTime: 'static',
-  });
-  return photo ? <Image source={{ uri: photo.dataUri }} style={StyleSheet.absoluteFill} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -11,8 +11,8 @@ export type PetForm = ApiForm<PetFormValues, PetInput>;
 type PetFormOptions = {
   /** The pet to edit; undefined for a new one. */
   pet: Pet | undefined;
-  savePet: (details: PetInput) => Promise<unknown>;
-  onSaved: () => void;
+  savePet: (details: PetInput) => Promise<Pet>;
+  onSaved: (savedPet: Pet) => void;
   /** Returns further errors, beyond those of the API's schema. */
   getFieldErrors?: (details: PetInput) => { field: PetFieldName; message: string }[];
 };
@@ -28,7 +28,11 @@ export function usePetForm({ pet, savePet, onSaved, getFieldErrors }: PetFormOpt
   return useApiForm({
     schema,
     defaultValues: getPetFormValues(pet, weightUnit),
-    onSubmit: (details) => savePet(details).then(waitForRefetch),
+    onSubmit: async (details) => {
+      const savedPet = await savePet(details);
+      await waitForRefetch();
+      return savedPet;
+    },
     onSuccess: onSaved,
   });
 }

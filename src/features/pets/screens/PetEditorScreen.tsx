@@ -10,6 +10,7 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { archivePet, createPetMutation, type Pet, updatePetMutation } from '@/services/api';
 
 import { PetFields } from '../components/PetFields';
+import { PetPhotosSection } from '../components/PetPhotosSection';
 import { usePetForm } from '../hooks/usePetForm';
 
 export function PetEditorScreen({ route }: StaticScreenProps<{ pet?: Pet }>) {
@@ -37,6 +38,7 @@ export function PetEditorScreen({ route }: StaticScreenProps<{ pet?: Pet }>) {
       title={pet ? `About ${pet.name}` : 'Tell us about your pet'}
     >
       <PetFields control={form.control} />
+      {pet && <PetPhotosSection pet={pet} />}
       {pet && (
         <DestructiveAction
           confirmLabel="Yes, remove"

@@ -29,7 +29,7 @@ export function PetListScreen() {
       footer={petCount === 0 ? <Button icon="add" label="Add a pet" onPress={openNewPet} /> : <NextActions />}
       scrollable={!petCount}
       step={2}
-      subtitle="Tap a pet to update their details."
+      subtitle="Tap a pet to add details or a photo."
       title={`Your pets, ${owner.firstName}`}
     >
       <QueryContent query={petsQuery} skeletonCount={2}>
