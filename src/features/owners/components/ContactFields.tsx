@@ -1,6 +1,8 @@
-import type { FieldValues } from 'react-hook-form';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
+import { Column, Row } from '@/components/common';
 import { type FieldProps, TextField } from '@/components/form';
+import type { OwnerInput } from '@/services/api';
 
 type ContactFieldProps<Values extends FieldValues, Parsed> = Omit<FieldProps<Values, Parsed>, 'label'> & {
   onNext?: () => void;
@@ -28,5 +30,38 @@ export function EmergencyContactField<Values extends FieldValues, Parsed>(
       placeholder="Name and phone number"
       {...props}
     />
+  );
+}
+
+type ContactValues = Pick<OwnerInput, 'firstName' | 'lastName' | 'phone' | 'email' | 'emergencyContact'>;
+
+type ContactFieldsProps<Values extends ContactValues, Parsed> = {
+  form: Pick<UseFormReturn<Values, unknown, Parsed>, 'control' | 'setFocus'>;
+};
+
+/** An owner's name and contacts, for registration at the kiosk and for staff. */
+export function ContactFields<Values extends ContactValues, Parsed>({
+  form: { control, setFocus },
+}: ContactFieldsProps<Values, Parsed>) {
+  const getFieldProps = (name: keyof ContactValues, nextName?: keyof ContactValues) => ({
+    control,
+    name: name as FieldPath<Values>,
+    onNext: nextName && (() => setFocus(nextName as FieldPath<Values>)),
+  });
+
+  return (
+    <>
+      <Row align="flex-start">
+        <Column fill>
+          <TextField autoCapitalize="words" label="First name" {...getFieldProps('firstName', 'lastName')} />
+        </Column>
+        <Column fill>
+          <TextField autoCapitalize="words" label="Last name" {...getFieldProps('lastName', 'phone')} />
+        </Column>
+      </Row>
+      <TextField keyboardType="phone-pad" label="Phone" {...getFieldProps('phone', 'email')} />
+      <EmailField {...getFieldProps('email', 'emergencyContact')} />
+      <EmergencyContactField {...getFieldProps('emergencyContact')} />
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { Column, Row } from '@/components/common';
-import { SubmitButton, TextField } from '@/components/form';
+import { Column } from '@/components/common';
+import { SubmitButton } from '@/components/form';
 import { StepScreen } from '@/components/layout';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useLocation } from '@/hooks/useLocation';
@@ -15,7 +15,7 @@ import {
 } from '@/services/api';
 import { formatPartialPhone } from '@/utils/phones';
 
-import { EmailField, EmergencyContactField } from '../components/ContactFields';
+import { ContactFields } from '../components/ContactFields';
 import { WaiverField } from '../components/WaiverField';
 import { buildPhoneText, emailText, waiverAcceptance } from '../contactSchemas';
 import { useOwnerSessionStart } from '../hooks/useOwnerSessionStart';
@@ -61,7 +61,6 @@ export function RegistrationScreen({ route }: StaticScreenProps<{ phone?: string
       }
     },
   });
-  const { control, setFocus } = form;
 
   return (
     <StepScreen
@@ -72,36 +71,8 @@ export function RegistrationScreen({ route }: StaticScreenProps<{ phone?: string
       title="Welcome! Tell us about you"
     >
       <Column gap="lg">
-        <Row align="flex-start">
-          <Column fill>
-            <TextField
-              autoCapitalize="words"
-              control={control}
-              label="First name"
-              name="firstName"
-              onNext={() => setFocus('lastName')}
-            />
-          </Column>
-          <Column fill>
-            <TextField
-              autoCapitalize="words"
-              control={control}
-              label="Last name"
-              name="lastName"
-              onNext={() => setFocus('phone')}
-            />
-          </Column>
-        </Row>
-        <TextField
-          control={control}
-          keyboardType="phone-pad"
-          label="Phone"
-          name="phone"
-          onNext={() => setFocus('email')}
-        />
-        <EmailField control={control} name="email" onNext={() => setFocus('emergencyContact')} />
-        <EmergencyContactField control={control} name="emergencyContact" />
-        <WaiverField control={control} name="waiverAccepted" />
+        <ContactFields form={form} />
+        <WaiverField control={form.control} name="waiverAccepted" />
       </Column>
     </StepScreen>
   );

@@ -1,7 +1,51 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 
+import { QueryContent } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
+import { useLocation } from '@/hooks/useLocation';
+import { getOwnerDetailsOptions } from '@/services/api';
+import { formatDate } from '@/utils/dates';
+import { getWallClock } from '@/utils/timeZones';
 
-export function OwnerDetailsScreen(_props: StaticScreenProps<{ ownerId: string }>) {
-  return <AdminScreen title="OwnerDetails" />;
+import { ChangeHistory } from '../../components/ChangeHistory';
+import { DetailColumns } from '../../components/DetailColumns';
+import { OwnerContactSection } from '../components/OwnerContactSection';
+import { OwnerMembershipsSection } from '../components/OwnerMembershipsSection';
+import { OwnerPetsSection } from '../components/OwnerPetsSection';
+import { UpcomingAppointmentsSection } from '../components/UpcomingAppointmentsSection';
+import { VisitHistorySection } from '../components/VisitHistorySection';
+
+export function OwnerDetailsScreen({ route }: StaticScreenProps<{ ownerId: string }>) {
+  const { timezone } = useLocation();
+  const ownerQuery = useQuery(getOwnerDetailsOptions({ path: { owner_id: route.params.ownerId } }));
+  const createdAt = ownerQuery.data?.createdAt;
+
+  return (
+    <AdminScreen
+      subtitle={createdAt && `Customer since ${formatDate(getWallClock(createdAt, timezone).date)}`}
+      title={ownerQuery.data?.fullName ?? 'Owner'}
+    >
+      <QueryContent query={ownerQuery}>
+        {(owner) => (
+          <DetailColumns
+            first={
+              <>
+                <OwnerContactSection owner={owner} />
+                <OwnerPetsSection owner={owner} />
+              </>
+            }
+            second={
+              <>
+                <UpcomingAppointmentsSection owner={owner} />
+                <OwnerMembershipsSection memberships={owner.memberships} />
+                <VisitHistorySection ownerId={owner.id} />
+                <ChangeHistory entries={owner.changes} />
+              </>
+            }
+          />
+        )}
+      </QueryContent>
+    </AdminScreen>
+  );
 }

@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { FormSheet } from '@/components/form';
+import { DestructiveAction } from '@/components/modal';
+import { PetFields } from '@/features/pets/components/PetFields';
+import { PetPhotosSection } from '@/features/pets/components/PetPhotosSection';
+import { usePetForm } from '@/features/pets/hooks/usePetForm';
+import { archiveOwnerPet, createOwnerPetMutation, type Pet, updateOwnerPetMutation } from '@/services/api';
+
+type PetFormSheetProps = {
+  ownerId: string;
+  /** The pet to edit; undefined for a new one. */
+  pet?: Pet;
+  onSaved: (petId: string) => void;
+  onClose: () => void;
+};
+
+export function PetFormSheet({ ownerId, pet, onSaved, onClose }: PetFormSheetProps) {
+  const createPet = useMutation(createOwnerPetMutation());
+  const updatePet = useMutation(updateOwnerPetMutation());
+  const form = usePetForm({
+    pet,
+    savePet: (body) =>
+      pet
+        ? updatePet.mutateAsync({ path: { owner_id: ownerId, pet_id: pet.id }, body })
+        : createPet.mutateAsync({ path: { owner_id: ownerId }, body }),
+    onSaved: ({ id }) => onSaved(id),
+  });
+
+  return (
+    <FormSheet form={form} onClose={onClose} submitLabel="Save pet" title={pet?.name ?? 'New pet'}>
+      <PetFields control={form.control} />
+      {pet && <PetPhotosSection forStaff pet={pet} />}
+      {pet && (
+        <DestructiveAction
+          confirmLabel="Yes, remove"
+          label={`Remove ${pet.name}`}
+          message="They can no longer be booked or checked in. Past visits and receipts are kept."
+          onConfirm={() => archiveOwnerPet({ path: { owner_id: ownerId, pet_id: pet.id } })}
+          onSuccess={onClose}
+          title={`Remove ${pet.name}?`}
+        />
+      )}
+    </FormSheet>
+  );
+}

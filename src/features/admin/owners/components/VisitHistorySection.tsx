@@ -1,0 +1,61 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { Badge, Button, ListGroup, ListRow, QueryContent, Section } from '@/components/common';
+import { PetPortrait } from '@/features/pets/components/PetPortrait';
+import { useFormatters } from '@/hooks/useFormatters';
+import { listVisitHistoryInfiniteOptions, type Visit } from '@/services/api';
+import { PAGE_SIZE, pageOptions } from '@/utils/pagination';
+import { joinDetails } from '@/utils/text';
+
+import { EmptySectionCard } from './EmptySectionCard';
+import { AnswerList } from '../../components/AnswerList';
+
+export function VisitHistorySection({ ownerId }: { ownerId: string }) {
+  const visitsQuery = useInfiniteQuery({
+    ...listVisitHistoryInfiniteOptions({ path: { owner_id: ownerId }, query: { pageSize: PAGE_SIZE } }),
+    ...pageOptions,
+    select: ({ pages }) => pages.flat(),
+  });
+
+  return (
+    <Section title="Visits">
+      <QueryContent query={visitsQuery} skeletonCount={1}>
+        {(visits) =>
+          visits.length === 0 ? (
+            <EmptySectionCard message="No visits yet." />
+          ) : (
+            <ListGroup>
+              {visits.map((visit) => (
+                <VisitRow key={visit.id} visit={visit} />
+              ))}
+            </ListGroup>
+          )
+        }
+      </QueryContent>
+      {visitsQuery.hasNextPage && (
+        <Button
+          label="Show earlier visits"
+          loading={visitsQuery.isFetchingNextPage}
+          onPress={visitsQuery.fetchNextPage}
+          size="compact"
+          variant="outline"
+        />
+      )}
+    </Section>
+  );
+}
+
+function VisitRow({ visit }: { visit: Visit }) {
+  const { formatDateTime } = useFormatters();
+  const addOnNames = visit.appointment?.addOns.map((addOn) => addOn.name) ?? [];
+  return (
+    <ListRow
+      leading={<PetPortrait pet={visit.pet} size={40} />}
+      subtitle={joinDetails(formatDateTime(visit.checkedInAt), visit.appointment?.staff?.name)}
+      title={joinDetails(visit.pet.name, [visit.serviceName ?? visit.planName, ...addOnNames].join(' + '))}
+      trailing={visit.status === 'open' && <Badge label="Here now" />}
+    >
+      <AnswerList answers={visit.answers} />
+    </ListRow>
+  );
+}
