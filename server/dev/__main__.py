@@ -10,7 +10,7 @@ from flask import Flask
 
 from dev.app import MAIL_LOG_PATH, create_dev_app
 from dev.database import DatabaseSetupError, create_database, drop_database, get_database_url
-from dev.demo_data import ADMIN_EMAIL, ADMIN_PASSWORD, ADMIN_PIN, seed_administrator, seed_demo_salon
+from dev.demo_data import TEST_LOGINS, seed_administrator, seed_demo_salon
 from wagdesk.core.jobs import BEAT_SCHEDULE
 from wagdesk.core.transactions import commit_transaction
 
@@ -37,13 +37,13 @@ def prepare_database(empty: bool) -> None:
         if not empty:
             seed_demo_salon()
         commit_transaction()
-    click.echo(f"Device Setup  {ADMIN_EMAIL} / {ADMIN_PASSWORD}\nAdmin PIN     {ADMIN_PIN}")
-    click.echo(f"Mail log      {MAIL_LOG_PATH}")
+    for label, value in {**TEST_LOGINS, "Mail log": MAIL_LOG_PATH}.items():
+        click.echo(f"{label:<14}{value}")
 
 
 @cli.command("serve")
 @click.option("--host", default="127.0.0.1")
-@click.option("--port", default=5050)
+@click.option("--port", default=8082)
 def serve_api(host: str, port: int) -> None:
     """Serve the API, and run the periodic tasks that Celery beat runs in production."""
     app = create_dev_app()

@@ -15,5 +15,6 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 
 configure({ asyncUtilTimeout: 10_000 });

@@ -19,9 +19,10 @@ type KeypadProps = {
 };
 
 export function Keypad({ value, onChange, extraCharacter, disabled = false }: KeypadProps) {
-  const { isShort } = useScreenSize();
+  const { isShort, isLarge, isWide } = useScreenSize();
+  const tallKeyHeight = isLarge && !isWide ? 96 : sizes.keypadKey;
   const gap = isShort ? 6 : 10;
-  const rowStyle = [styles.row, { gap, height: isShort ? sizes.touchTarget : sizes.keypadKey }];
+  const rowStyle = [styles.row, { gap, height: isShort ? sizes.touchTarget : tallKeyHeight }];
 
   const renderCharacterKey = (character: string) => (
     <Touchable

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Icon, Row, Text } from '@/components/common';
-import { colors, fontFamilies, radii, spacing } from '@/constants';
+import { colors, radii, spacing } from '@/constants';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { PinEntry } from '@/hooks/usePinEntry';
 import { useScreenSize } from '@/hooks/useScreenSize';
@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   cells: { pointerEvents: 'none' },
   cell: { borderColor: colors.inputBorder, borderRadius: radii.input },
   focusedCell: { borderWidth: 2 },
-  dot: { color: colors.text, fontFamily: fontFamilies.bold, fontSize: 40, lineHeight: 48 },
+  dot: { color: colors.text, fontSize: 40, lineHeight: 48 },
   status: { minHeight: 24 },
   error: { flexShrink: 1 },
 });

@@ -43,7 +43,7 @@ export function StepScreen({
   ...bodyProps
 }: StepScreenProps) {
   const navigation = useNavigation();
-  const { isWide, isShort } = useScreenSize();
+  const { isWide, isShort, isLarge } = useScreenSize();
   const flow = useSessionStore((state) => state.flow);
   const [isConfirmingStartOver, setIsConfirmingStartOver] = useState(false);
   const canLeave = useStackIndex() > 0 && !isNavigationLocked;
@@ -92,7 +92,7 @@ export function StepScreen({
           <ScreenBody {...bodyProps}>
             {!isWide && !contentHasTitle && (
               <Column gap="xs" style={!isShort && styles.heading}>
-                <Text role="heading" variant={isShort ? 'heading' : 'title'}>
+                <Text role="heading" variant={isLarge ? 'display' : isShort ? 'heading' : 'title'}>
                   {title}
                 </Text>
                 {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}

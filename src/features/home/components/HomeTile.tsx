@@ -26,7 +26,8 @@ export function FeaturedTile({
   disabled,
   color,
 }: TileProps & { color: keyof typeof featuredColors }) {
-  const { isWide, isShort } = useScreenSize();
+  const { isWide, isShort, isLarge } = useScreenSize();
+  const hasLargeText = isWide || isLarge;
   const palette = featuredColors[color];
   return (
     <Touchable
@@ -36,6 +37,7 @@ export function FeaturedTile({
       style={[
         styles.tile,
         isShort && styles.shortTile,
+        isLarge && styles.largeTile,
         isWide && styles.wideFeaturedTile,
         { backgroundColor: colors[palette.fill], minHeight: isShort ? 112 : 176 },
         disabled && styles.disabled,
@@ -45,13 +47,13 @@ export function FeaturedTile({
         color={palette.icon}
         fill={palette.iconFill}
         icon={icon}
-        size={isWide ? 84 : isShort ? 40 : 48}
+        size={hasLargeText ? 84 : isShort ? 40 : 48}
       />
       <Column fill={isWide} gap="none">
-        <Text color={palette.title} variant={isWide ? 'display' : 'heading'}>
+        <Text color={palette.title} variant={hasLargeText ? 'display' : 'heading'}>
           {title}
         </Text>
-        <Text color={palette.caption} variant={isWide ? 'heading' : 'caption'} weight="regular">
+        <Text color={palette.caption} variant={hasLargeText ? 'heading' : 'caption'} weight="regular">
           {caption}
         </Text>
       </Column>
@@ -77,7 +79,7 @@ export function HomeTile({ title, caption, icon, onPress, disabled, tone }: Tile
     >
       <IconTile icon={icon} size={isLarge ? 60 : isShort ? 40 : 48} tone={tone} />
       <Column gap="none">
-        <Text style={isLarge && styles.largeTitle} weight="bold">
+        <Text style={isLarge ? styles.largeTitle : styles.title} weight="bold">
           {title}
         </Text>
         {isLarge && <Text color="textMuted">{caption}</Text>}
@@ -103,6 +105,7 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingHorizontal: spacing.xxl,
   },
+  title: { fontSize: 15, letterSpacing: -0.2 },
   largeTitle: { fontSize: 22, lineHeight: 32 },
   disabled: { opacity: 0.4 },
 });
