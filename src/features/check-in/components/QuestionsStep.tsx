@@ -1,0 +1,68 @@
+import type { PropsWithChildren } from 'react';
+
+import { Card, Column, Divider, ItemSummary, Notice } from '@/components/common';
+import { SubmitButton } from '@/components/form';
+import { StepScreen } from '@/components/layout';
+import { PetPortrait } from '@/features/pets/components/PetPortrait';
+import { useApiForm } from '@/hooks/useApiForm';
+import type { AnswerInput, MembershipQuestion, PetSummary } from '@/services/api';
+import { formatCount } from '@/utils/text';
+
+import { QuestionField } from './QuestionField';
+import { buildAnswerSchema, getDefaultAnswerValues, listAnswers } from '../answerForm';
+
+type QuestionsStepProps = PropsWithChildren<{
+  pet: PetSummary;
+  planName?: string | null;
+  questions: MembershipQuestion[];
+  submitLabel: string;
+  onSubmit: (answers: AnswerInput[]) => void;
+}>;
+
+/** A whole step that asks a plan's questions about one pet, with `children` under them. */
+export function QuestionsStep({
+  pet,
+  planName,
+  questions,
+  submitLabel,
+  onSubmit,
+  children,
+}: QuestionsStepProps) {
+  const form = useApiForm({
+    schema: buildAnswerSchema(questions),
+    defaultValues: getDefaultAnswerValues(questions),
+    onSubmit: async (values) => listAnswers(values),
+    onSuccess: onSubmit,
+  });
+  const errorCount = Object.keys(form.formState.errors).length;
+
+  // An unanswered question can be scrolled out of view, so the footer reports it too.
+  const footer = (
+    <>
+      {errorCount > 0 && (
+        <Notice message={`Please answer ${formatCount(errorCount, 'more question')}.`} tone="error" />
+      )}
+      <SubmitButton form={form} label={submitLabel} />
+    </>
+  );
+  return (
+    <StepScreen
+      footer={footer}
+      hasUnsavedChanges={form.hasUnsavedChanges}
+      step={3}
+      subtitle="Your answers go to the staff on duty."
+      title={`${questions.length === 1 ? 'One question' : 'A few questions'} about ${pet.name}`}
+    >
+      <Card>
+        <Column gap="lg">
+          <ItemSummary leading={<PetPortrait pet={pet} />} subtitle={planName} title={pet.name} />
+          <Divider />
+          {questions.map((question) => (
+            <QuestionField control={form.control} key={question.id} question={question} />
+          ))}
+        </Column>
+      </Card>
+      {children}
+    </StepScreen>
+  );
+}
