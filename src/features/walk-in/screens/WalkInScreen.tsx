@@ -1,5 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { QueryFallback } from '@/components/common';
 import { StepScreen } from '@/components/layout';
+import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
+import { usePets } from '@/features/pets/hooks/usePets';
+import { getNextOpeningOptions } from '@/services/api';
+
+import { NoOpenings } from '../components/NoOpenings';
+import { PetActions } from '../components/PetActions';
+import { PetStep } from '../components/PetStep';
+import { ServiceStep } from '../components/ServiceStep';
 
 export function WalkInScreen() {
-  return <StepScreen title="WalkIn" />;
+  const petsQuery = usePets();
+  const { data: opening } = useQuery(getNextOpeningOptions());
+  const pets = petsQuery.data;
+
+  if (opening?.start === null) return <NoOpenings reason={opening.unavailability?.reason} />;
+  if (!pets) {
+    return (
+      <StepScreen footer={petsQuery.isError && <CallStaffButton topic="walk_in" />} step={2} title="Walk-in">
+        <QueryFallback query={petsQuery} />
+      </StepScreen>
+    );
+  }
+
+  const onlyPet = pets.length === 1 ? pets[0] : undefined;
+  if (!onlyPet) return <PetStep pets={pets} />;
+  return (
+    <ServiceStep pet={onlyPet}>
+      <PetActions />
+    </ServiceStep>
+  );
 }
