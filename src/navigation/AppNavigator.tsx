@@ -2,6 +2,7 @@ import { createStaticNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorBoundary } from '@/features/session/components/ErrorBoundary';
+import { useClockQueueReplay } from '@/features/staff-clock/hooks/useClockQueueReplay';
 import { useLocationRefresh } from '@/hooks/useLocationRefresh';
 import { useDeviceStore } from '@/stores/deviceStore';
 import { recordActivity } from '@/stores/idleStore';
@@ -35,6 +36,7 @@ export function AppNavigator() {
 function BoundNavigation({ isDesk }: { isDesk: boolean }) {
   const sessionKind = useSessionStore((state) => state.session?.kind);
   useLocationRefresh();
+  useClockQueueReplay();
 
   if (sessionKind === 'admin' || (isDesk && sessionKind === 'staff')) return <AdminNavigation />;
   return isDesk ? <LockedDeskNavigation /> : <KioskNavigation />;

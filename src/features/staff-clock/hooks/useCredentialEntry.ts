@@ -3,9 +3,7 @@ import { useState } from 'react';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
 import { type PinEntry, usePinEntry } from '@/hooks/usePinEntry';
 
-import type { PinOrBadge } from '../credential';
-
-export type CredentialMethod = 'badge' | 'pin';
+import type { CredentialMethod, PinOrBadge } from '../credential';
 
 type CredentialEntryOptions = {
   initialMethod: CredentialMethod;

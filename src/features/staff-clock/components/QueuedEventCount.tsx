@@ -1,0 +1,14 @@
+import { Badge, Row } from '@/components/common';
+
+import { formatQueuedCount } from '../clockText';
+import { useClockQueueStore } from '../queue/storage';
+
+export function QueuedEventCount() {
+  const eventCount = useClockQueueStore((state) => state.eventCount);
+  if (eventCount === 0) return null;
+  return (
+    <Row role="status">
+      <Badge icon="cloud-upload" label={formatQueuedCount(eventCount)} />
+    </Row>
+  );
+}
