@@ -1,0 +1,49 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+
+import { Card, Column } from '@/components/common';
+import { SubmitButton } from '@/components/form';
+import { AdminScreen } from '@/components/layout';
+import { useApiForm } from '@/hooks/useApiForm';
+import { useLocation } from '@/hooks/useLocation';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { correctTimeEntryMutation, type TimesheetEntry } from '@/services/api';
+
+import { CorrectionHistory } from '../components/CorrectionHistory';
+import { EntrySummary } from '../components/EntryCard';
+import { EntryFields } from '../components/EntryFields';
+import { entryFormSchema, getEntryTimes, getEntryValues } from '../entryForm';
+
+export function TimeEntryCorrectionScreen({ route }: StaticScreenProps<{ entry: TimesheetEntry }>) {
+  const { entry } = route.params;
+  const navigation = useStackNavigation();
+  const { timezone } = useLocation();
+  const correctEntry = useMutation(correctTimeEntryMutation());
+  const form = useApiForm({
+    schema: entryFormSchema,
+    defaultValues: getEntryValues(entry, timezone),
+    onSubmit: (values) =>
+      correctEntry.mutateAsync({
+        path: { entry_id: entry.id },
+        body: { reason: values.reason, ...getEntryTimes(values, timezone, entry) },
+      }),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <AdminScreen
+      footer={<SubmitButton form={form} label="Save correction" />}
+      hasUnsavedChanges={form.hasUnsavedChanges}
+      title="Correct shift"
+      width="form"
+    >
+      <Column gap="lg">
+        <Card>
+          <EntrySummary entry={entry} showDate />
+        </Card>
+        <EntryFields control={form.control} isEndOptional={entry.clockOut === null && !entry.stale} />
+        <CorrectionHistory corrections={entry.corrections} />
+      </Column>
+    </AdminScreen>
+  );
+}
