@@ -1,5 +1,7 @@
+import { PaymentDetailsScreen } from './PaymentDetailsScreen';
 import { PaymentsScreen } from './PaymentsScreen';
 
 export const paymentAdminScreens = {
   Payments: PaymentsScreen,
+  PaymentDetails: PaymentDetailsScreen,
 };
