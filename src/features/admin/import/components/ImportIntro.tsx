@@ -1,0 +1,79 @@
+import { Button, Column, IconTile, ListGroup, ListRow, Notice, Text } from '@/components/common';
+import { useIsOnline } from '@/stores/connectionStore';
+
+import { ImportFrame } from './ImportFrame';
+import type { FileUpload } from '../hooks/useFileUpload';
+import { MAX_FILE_MEGABYTES } from '../uploadCsvFile';
+
+const FILE_FACTS = [
+  {
+    icon: 'document-text',
+    tone: 'primary',
+    title: 'A CSV file',
+    subtitle: `One row per owner or one per pet, under a row of column names. Up to ${MAX_FILE_MEGABYTES} MB and 100,000 rows.`,
+  },
+  {
+    icon: 'call',
+    tone: 'purple',
+    title: 'A name and a phone number',
+    subtitle:
+      'That is all an owner needs. The kiosk asks for the rest, and the waiver, on their first visit.',
+  },
+  {
+    icon: 'paw',
+    tone: 'pink',
+    title: 'Pets come along',
+    subtitle: 'With their breeds, birthdays, weights, vaccine dates and notes, where the file has them.',
+  },
+  {
+    icon: 'shield-checkmark',
+    tone: 'success',
+    title: 'No duplicates',
+    subtitle: "Owners and pets that are already here aren't added again.",
+  },
+] as const;
+
+export function ImportIntro({ upload }: { upload: FileUpload }) {
+  const isOnline = useIsOnline();
+  const footer = (
+    <>
+      {upload.errorMessage ? (
+        <Notice
+          message={upload.errorMessage}
+          title={`We couldn't use ${upload.fileName ?? 'that file'}`}
+          tone="error"
+        />
+      ) : null}
+      <Button
+        disabled={!isOnline}
+        icon="document-attach-outline"
+        label={upload.isUploading ? 'Uploading…' : 'Choose a CSV file'}
+        loading={upload.isUploading}
+        onPress={upload.chooseFile}
+      />
+    </>
+  );
+
+  return (
+    <ImportFrame footer={footer}>
+      <Column gap="xs">
+        <Text aria-level={2} role="heading" variant="heading">
+          Bring your customer list with you
+        </Text>
+        <Text color="textMuted">
+          Export it from your old software or a spreadsheet. You see a preview before anything is added.
+        </Text>
+      </Column>
+      <ListGroup>
+        {FILE_FACTS.map(({ icon, tone, title, subtitle }) => (
+          <ListRow
+            key={title}
+            leading={<IconTile icon={icon} size={40} tone={tone} />}
+            subtitle={subtitle}
+            title={title}
+          />
+        ))}
+      </ListGroup>
+    </ImportFrame>
+  );
+}

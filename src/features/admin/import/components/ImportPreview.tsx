@@ -1,0 +1,74 @@
+import { StyleSheet } from 'react-native';
+
+import { Column, ErrorNotice, Notice, Row, StatCard } from '@/components/common';
+import { spacing } from '@/constants';
+import { useScreenSize } from '@/hooks/useScreenSize';
+import type { ImportReport } from '@/services/api';
+
+import { AnotherFileButton } from './AnotherFileButton';
+import { ImportAnswers } from './ImportAnswers';
+import { ImportColumns } from './ImportColumns';
+import { ImportFrame, type ImportStepProps } from './ImportFrame';
+import { ImportNotices } from './ImportNotices';
+import { SampleOwners } from './SampleOwners';
+import { SkippedRows } from './SkippedRows';
+import { formatOwnersAndPets } from '../importText';
+
+type ImportPreviewProps = ImportStepProps & { report: ImportReport; onDone: () => void };
+
+export function ImportPreview({ job, report, onChooseFile, onDone }: ImportPreviewProps) {
+  const { isWide } = useScreenSize();
+  const additions = formatOwnersAndPets(report.newOwnerCount, report.newPetCount);
+  const duplicates = formatOwnersAndPets(report.existingOwnerCount, report.existingPetCount);
+  const primaryAction = additions
+    ? { label: `Import ${additions}`, loading: job.isStarting, onPress: job.startImport }
+    : { label: 'Done', onPress: onDone };
+
+  return (
+    <ImportFrame
+      footer={job.error ? <ErrorNotice error={job.error} /> : null}
+      ownerImport={job.ownerImport}
+      primaryAction={primaryAction}
+      width="full"
+    >
+      <ImportCounts report={report} />
+      {!additions && <Notice message="There is nothing new to import from this file." tone="warning" />}
+      {duplicates ? (
+        <Notice message={`Already in Wagdesk, so not added again: ${duplicates}.`} tone="primary" />
+      ) : null}
+      <Column gap="screen" style={[styles.sections, isWide && styles.wideSections]}>
+        <Column fill={isWide} gap="screen">
+          <SkippedRows report={report} />
+          <SampleOwners owners={report.sampleOwners} />
+          <ImportAnswers job={job} />
+          <ImportNotices notices={report.notices} />
+        </Column>
+        <Column fill={isWide} gap="screen">
+          <ImportColumns report={report} />
+          <AnotherFileButton onPress={onChooseFile} />
+        </Column>
+      </Column>
+    </ImportFrame>
+  );
+}
+
+function ImportCounts({ report }: { report: ImportReport }) {
+  const cards = [
+    { label: 'New owners', count: report.newOwnerCount, icon: 'people', tone: 'purple' },
+    { label: 'New pets', count: report.newPetCount, icon: 'paw', tone: 'primary' },
+    { label: 'Already here', count: report.existingOwnerCount, icon: 'checkmark-done', tone: 'success' },
+    { label: 'Skipped rows', count: report.skippedRowCount, icon: 'alert-circle', tone: 'warning' },
+  ] as const;
+  return (
+    <Row align="stretch" gap="sm" wrap>
+      {cards.map(({ count, ...cardProps }) => (
+        <StatCard key={cardProps.label} value={count.toLocaleString('en-US')} {...cardProps} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { marginTop: spacing.sm },
+  wideSections: { flexDirection: 'row' },
+});
