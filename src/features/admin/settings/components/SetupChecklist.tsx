@@ -1,19 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
 
-import { Badge, type IconName, IconTile, ListGroup, ListRow } from '@/components/common';
+import { Badge, Card, Icon, type IconName, ItemSummary, Row, Text, Touchable } from '@/components/common';
+import { colors, radii, sizes, spacing, tones } from '@/constants';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { getSetupChecklistOptions, type SetupChecklist as Checklist } from '@/services/api';
+import { getSetupChecklistOptions } from '@/services/api';
 
 import { useIsManager } from '../../hooks/useAdminSections';
 
-type SetupStep = { flag: keyof Checklist; screen: string; title: string; icon: IconName };
-
 const STEPS = [
-  { flag: 'hasOpeningHours', screen: 'Settings', title: 'Set your hours', icon: 'time' },
+  { flag: 'hasOpeningHours', screen: 'OpeningHours', title: 'Set your hours', icon: 'time' },
   { flag: 'hasRooms', screen: 'Rooms', title: 'Add a room', icon: 'grid' },
   { flag: 'hasStaff', screen: 'Staff', title: 'Add your staff', icon: 'id-card' },
   { flag: 'hasServices', screen: 'Services', title: 'Add a service', icon: 'cut' },
-] as const satisfies SetupStep[];
+] as const;
+
+type SetupStepProps = { title: string; icon: IconName; isDone: boolean; onPress: () => void };
 
 /** What a new location still needs. Only a manager sees it, and only until every step is done. */
 export function SetupChecklist() {
@@ -24,17 +27,53 @@ export function SetupChecklist() {
 
   const doneCount = STEPS.filter(({ flag }) => checklist[flag]).length;
   return (
-    <ListGroup>
-      <ListRow title="Get ready to open" trailing={<Badge label={`${doneCount} of ${STEPS.length} done`} />} />
-      {STEPS.map(({ flag, screen, title, icon }) => (
-        <ListRow
-          key={flag}
-          leading={<IconTile icon={icon} size={40} tone={checklist[flag] ? 'success' : 'primary'} />}
-          onPress={() => navigation.navigate(screen)}
-          title={title}
-          trailing={checklist[flag] && <Badge icon="checkmark" label="Done" tone="success" />}
-        />
-      ))}
-    </ListGroup>
+    <Card>
+      <ItemSummary
+        title="Get ready to open"
+        trailing={<Badge label={`${doneCount} of ${STEPS.length} done`} tone="warning" />}
+      />
+      <Row align="stretch" gap="sm" wrap>
+        {STEPS.map(({ flag, screen, title, icon }) => (
+          <SetupStep
+            icon={icon}
+            isDone={checklist[flag]}
+            key={flag}
+            onPress={() => navigation.navigate(screen)}
+            title={title}
+          />
+        ))}
+      </Row>
+    </Card>
   );
 }
+
+function SetupStep({ title, icon, isDone, onPress }: SetupStepProps) {
+  const { isWide } = useScreenSize();
+  const { fill, foreground } = isDone ? tones.success : tones.primary;
+  return (
+    <Touchable
+      aria-label={isDone ? `${title}, done` : title}
+      onPress={onPress}
+      style={[styles.step, { backgroundColor: colors[fill], flexBasis: isWide ? '20%' : '40%' }]}
+    >
+      <Icon color={foreground} name={isDone ? 'checkmark-circle' : icon} />
+      <Text color={foreground} style={styles.title} variant="caption" weight="bold">
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: {
+    alignItems: 'center',
+    borderRadius: radii.input,
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: spacing.sm,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  title: { flex: 1 },
+});

@@ -1,5 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { QueryContent } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
+import { getLocationSettingsOptions } from '@/services/api';
+
+import { Pane, Panes } from '../../catalog/components/Panes';
+import { ExitKioskAction } from '../components/ExitKioskAction';
+import { KioskSettings } from '../components/KioskSettings';
+import { PaymentSettings } from '../components/PaymentSettings';
+import { SalonSettings } from '../components/SalonSettings';
 
 export function SettingsScreen() {
-  return <AdminScreen title="Settings" />;
+  const settingsQuery = useQuery(getLocationSettingsOptions());
+  return (
+    <AdminScreen subtitle="For every device at this location" title="Settings">
+      <QueryContent query={settingsQuery}>
+        {(settings) => (
+          <Panes>
+            <Pane>
+              <SalonSettings settings={settings} />
+              <PaymentSettings settings={settings} />
+            </Pane>
+            <Pane>
+              <KioskSettings settings={settings} />
+              <ExitKioskAction />
+            </Pane>
+          </Panes>
+        )}
+      </QueryContent>
+    </AdminScreen>
+  );
 }

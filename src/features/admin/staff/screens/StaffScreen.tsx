@@ -1,5 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+
 import { AdminScreen } from '@/components/layout';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import { listStaffOptions } from '@/services/api';
+
+import { CardGrid, GridCard } from '../../catalog/components/CardGrid';
+import { StaffSummary } from '../components/StaffSummary';
 
 export function StaffScreen() {
-  return <AdminScreen title="Staff" />;
+  const navigation = useStackNavigation();
+  const staffQuery = useQuery(listStaffOptions());
+  return (
+    <AdminScreen
+      primaryAction={{
+        icon: 'add',
+        label: 'Add staff member',
+        onPress: () => navigation.navigate('StaffEditor', {}),
+      }}
+      subtitle="Skills, PINs and badges"
+      title="Staff"
+    >
+      <CardGrid
+        emptyMessage="Add your team. Each person gets a PIN and a badge to clock in with."
+        emptyTitle="No staff yet"
+        query={staffQuery}
+        renderCard={(staff) => (
+          <GridCard onPress={() => navigation.navigate('StaffDetails', { staffId: staff.id })}>
+            <StaffSummary staff={staff} />
+          </GridCard>
+        )}
+      />
+    </AdminScreen>
+  );
 }

@@ -1,0 +1,34 @@
+import { IconTile, ListGroup, ListRow, Text } from '@/components/common';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { AdminAddOn } from '@/services/api';
+import { formatDuration } from '@/utils/dates';
+
+import { ResourceBadges } from './ResourceBadges';
+
+type AddOnListProps = { addOns: AdminAddOn[]; onEdit: (addOn: AdminAddOn) => void };
+
+export function AddOnList({ addOns, onEdit }: AddOnListProps) {
+  const { formatShortMoney } = useFormatters();
+  return (
+    <ListGroup>
+      {addOns.length === 0 && (
+        <ListRow
+          leading={<IconTile icon="sparkles" tone="warning" />}
+          subtitle="Add extras, like a nail trim, for owners to pick at check-in."
+          title="No add-ons yet"
+        />
+      )}
+      {addOns.map((addOn) => (
+        <ListRow
+          key={addOn.id}
+          onPress={() => onEdit(addOn)}
+          subtitle={formatDuration(addOn.durationMin)}
+          title={addOn.name}
+          trailing={<Text variant="label">{formatShortMoney(addOn.price)}</Text>}
+        >
+          <ResourceBadges record={addOn} />
+        </ListRow>
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
+import type { FieldValues } from 'react-hook-form';
+
+import { type ApiForm, useApiForm } from '@/hooks/useApiForm';
+import { waitForRefetch } from '@/services/queryClient';
+
+/** A `useApiForm` that calls `onSuccess` only once the open lists hold what `onSubmit` saved. */
+export function useRecordForm<Values extends FieldValues, Parsed extends FieldValues, Result>(
+  options: Parameters<typeof useApiForm<Values, Parsed, Result>>[0],
+): ApiForm<Values, Parsed> {
+  const saveRecord = useMutation({ mutationFn: options.onSubmit });
+
+  async function saveAndRefetch(values: Parsed): Promise<Result> {
+    const result = await saveRecord.mutateAsync(values);
+    await waitForRefetch();
+    return result;
+  }
+
+  return useApiForm({ ...options, onSubmit: saveAndRefetch });
+}

@@ -1,0 +1,96 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+import { SubmitButton, TextField } from '@/components/form';
+import { AdminScreen } from '@/components/layout';
+import { DestructiveAction } from '@/components/modal';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import {
+  type AdminAddOn,
+  type AdminService,
+  archiveAddOn,
+  createAddOn,
+  updateAddOn,
+  zAddOnInput,
+} from '@/services/api';
+import { decimalText, integerText } from '@/utils/validation';
+
+import { PriceField } from '../components/CatalogFields';
+import { FieldRow, FormCard } from '../components/FormCard';
+import { TagField } from '../components/TagField';
+import { useRecordForm } from '../hooks/useRecordForm';
+
+const addOnSchema = zAddOnInput.omit({ serviceId: true }).extend({
+  price: decimalText,
+  durationMin: integerText.pipe(zAddOnInput.shape.durationMin),
+});
+
+type AddOnEditorScreenProps = StaticScreenProps<{ service: AdminService; addOn?: AdminAddOn }>;
+
+export function AddOnEditorScreen({ route }: AddOnEditorScreenProps) {
+  const { service, addOn } = route.params;
+  const navigation = useStackNavigation();
+  const { skillTag, roomType } = addOn ?? service;
+  const form = useRecordForm({
+    schema: addOnSchema,
+    defaultValues: {
+      name: addOn?.name ?? '',
+      price: addOn?.price ?? '',
+      durationMin: String(addOn?.durationMin ?? ''),
+      skillTag: skillTag ?? '',
+      roomType,
+    },
+    onSubmit: async (body) =>
+      addOn
+        ? updateAddOn({ path: { add_on_id: addOn.id }, body })
+        : createAddOn({ body: { ...body, serviceId: service.id } }),
+    onSuccess: navigation.goBack,
+  });
+  const { control, setFocus } = form;
+
+  return (
+    <AdminScreen
+      footer={<SubmitButton form={form} label="Save add-on" />}
+      hasUnsavedChanges={form.hasUnsavedChanges}
+      subtitle={`For ${service.name}`}
+      title={addOn ? 'Edit add-on' : 'New add-on'}
+      width="form"
+    >
+      <FormCard>
+        <TextField control={control} label="Name" name="name" onNext={() => setFocus('price')} />
+        <FieldRow>
+          <PriceField control={control} label="Price" name="price" onNext={() => setFocus('durationMin')} />
+          <TextField
+            control={control}
+            keyboardType="number-pad"
+            label="Duration"
+            name="durationMin"
+            suffix="min"
+          />
+        </FieldRow>
+      </FormCard>
+      <FormCard>
+        <TagField control={control} kind="skillTags" label="Skill needed" name="skillTag" />
+      </FormCard>
+      <FormCard>
+        <TagField
+          control={control}
+          hint="With a room, it follows the service. With none, a second staff member can do it at the same time."
+          kind="roomTypes"
+          label="Room type"
+          name="roomType"
+          noneLabel="No room needed"
+        />
+      </FormCard>
+      {addOn && (
+        <DestructiveAction
+          confirmLabel="Yes, delete"
+          label="Delete add-on"
+          message="Owners will no longer be offered it. Past visits and receipts are kept."
+          onConfirm={() => archiveAddOn({ path: { add_on_id: addOn.id } })}
+          onSuccess={() => form.exitForm(navigation.goBack)}
+          title={`Delete ${addOn.name}?`}
+        />
+      )}
+    </AdminScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+import { SubmitButton, TextField } from '@/components/form';
+import { AdminScreen } from '@/components/layout';
+import { DestructiveAction } from '@/components/modal';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
+import {
+  type AdminService,
+  archiveService,
+  createService,
+  updateService,
+  zServiceInput,
+} from '@/services/api';
+import { decimalText, integerText, REQUIRED_MESSAGE } from '@/utils/validation';
+
+import { PriceField, RequiredPetFieldsField } from '../components/CatalogFields';
+import { FieldRow, FormCard } from '../components/FormCard';
+import { TagField } from '../components/TagField';
+import { useRecordForm } from '../hooks/useRecordForm';
+
+const serviceSchema = zServiceInput.extend({
+  price: decimalText,
+  durationMin: integerText.pipe(zServiceInput.shape.durationMin),
+  // A service with no skill reserves no staff member, so null has to be an explicit choice.
+  skillTag: zServiceInput.shape.skillTag.refine((skillTag) => skillTag !== '', REQUIRED_MESSAGE),
+});
+
+export function ServiceEditorScreen({ route }: StaticScreenProps<{ service?: AdminService }>) {
+  const { service } = route.params;
+  const navigation = useStackNavigation();
+  const form = useRecordForm({
+    schema: serviceSchema,
+    defaultValues: {
+      name: service?.name ?? '',
+      price: service?.price ?? '',
+      durationMin: String(service?.durationMin ?? ''),
+      skillTag: service ? service.skillTag : '',
+      roomType: service?.roomType ?? '',
+      requiredPetFields: service?.requiredPetFields ?? [],
+    },
+    onSubmit: async (body) =>
+      service ? updateService({ path: { service_id: service.id }, body }) : createService({ body }),
+    onSuccess: ({ data }) =>
+      service ? navigation.goBack() : navigation.replace('ServiceDetails', { serviceId: data.id }),
+  });
+  const { control, setFocus } = form;
+
+  return (
+    <AdminScreen
+      footer={<SubmitButton form={form} label="Save service" />}
+      hasUnsavedChanges={form.hasUnsavedChanges}
+      subtitle={service && 'Pets already checked in keep their price.'}
+      title={service ? 'Edit service' : 'New service'}
+      width="form"
+    >
+      <FormCard>
+        <TextField control={control} label="Name" name="name" onNext={() => setFocus('price')} />
+        <FieldRow>
+          <PriceField control={control} label="Price" name="price" onNext={() => setFocus('durationMin')} />
+          <TextField
+            control={control}
+            keyboardType="number-pad"
+            label="Duration"
+            name="durationMin"
+            suffix="min"
+          />
+        </FieldRow>
+      </FormCard>
+      <FormCard>
+        <TagField
+          control={control}
+          kind="skillTags"
+          label="Skill needed"
+          name="skillTag"
+          noneLabel="No staff needed"
+        />
+      </FormCard>
+      <FormCard>
+        <TagField control={control} kind="roomTypes" label="Room type" name="roomType" />
+      </FormCard>
+      <FormCard>
+        <RequiredPetFieldsField control={control} name="requiredPetFields" />
+      </FormCard>
+      {service && (
+        <DestructiveAction
+          confirmLabel="Yes, delete"
+          label="Delete service"
+          message="Its add-ons go with it, and plans on sale stop covering it. Past visits and receipts are kept."
+          onConfirm={() => archiveService({ path: { service_id: service.id } })}
+          onSuccess={() => form.exitForm(() => navigation.popTo('Services'))}
+          title={`Delete ${service.name}?`}
+        />
+      )}
+    </AdminScreen>
+  );
+}
