@@ -1,0 +1,44 @@
+import { Badge, Card, CheckMark, ChoiceCard, ItemSummary, Row } from '@/components/common';
+import { DetailsBadge } from '@/features/pets/components/DetailsBadge';
+import { PetPortrait } from '@/features/pets/components/PetPortrait';
+import type { PurchaseOption } from '@/services/api';
+import { formatDate } from '@/utils/dates';
+
+type PurchaseOptionCardProps = { option: PurchaseOption; selected: boolean; onPress: () => void };
+
+export function PurchaseOptionCard({
+  option: { pet, validThrough, missingFields },
+  selected,
+  onPress,
+}: PurchaseOptionCardProps) {
+  if (validThrough) {
+    return (
+      <Card muted>
+        <ItemSummary
+          leading={<PetPortrait pet={pet} size={56} />}
+          subtitle="Already a member"
+          title={pet.name}
+          titleVariant="heading"
+        />
+        <Row>
+          <Badge icon="ribbon" label={`Valid through ${formatDate(validThrough)}`} tone="purple" />
+        </Row>
+      </Card>
+    );
+  }
+  return (
+    <ChoiceCard onPress={onPress} role="checkbox" selected={selected}>
+      <ItemSummary
+        leading={<PetPortrait pet={pet} selected={selected} size={56} />}
+        title={pet.name}
+        titleVariant="heading"
+        trailing={<CheckMark checked={selected} />}
+      />
+      {missingFields.length > 0 && (
+        <Row>
+          <DetailsBadge isComplete={false} />
+        </Row>
+      )}
+    </ChoiceCard>
+  );
+}
