@@ -32,7 +32,12 @@ export function OwnerPassSheet({ owner, onClose }: { owner: OwnerDetails; onClos
     <Sheet footer={footer} onClose={onClose} title={`${owner.firstName}'s pass`}>
       <QueryContent query={passQuery} skeletonCount={2}>
         {({ imageUri }) => (
-          <Image alt="The pass's QR code" source={{ uri: imageUri }} style={styles.qrCode} />
+          <Image
+            accessible
+            aria-label="The pass's QR code"
+            source={{ uri: imageUri }}
+            style={styles.qrCode}
+          />
         )}
       </QueryContent>
       <Text align="center" color="textMuted">

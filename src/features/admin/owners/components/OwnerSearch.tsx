@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -18,9 +17,9 @@ import { spacing } from '@/constants';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useLocation } from '@/hooks/useLocation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useScreenSize } from '@/hooks/useScreenSize';
-import { type OwnerSearchResult, searchOwnersInfiniteOptions } from '@/services/api';
-import { PAGE_SIZE, pageOptions } from '@/utils/pagination';
+import { type OwnerSearchResult, searchOwners, searchOwnersInfiniteQueryKey } from '@/services/api';
 import { formatPhone } from '@/utils/phones';
 import { formatNameList, joinDetails } from '@/utils/text';
 
@@ -33,10 +32,10 @@ type OwnerSearchProps = { onSelect: (ownerId: string) => void };
 export function OwnerSearch({ onSelect }: OwnerSearchProps) {
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
-  const ownersQuery = useInfiniteQuery({
-    ...searchOwnersInfiniteOptions({ query: { search, pageSize: PAGE_SIZE } }),
-    ...pageOptions,
-    placeholderData: keepPreviousData,
+  const ownersQuery = usePagedQuery({
+    queryKey: searchOwnersInfiniteQueryKey({ query: { search } }),
+    fetchPage: (pageQuery, signal) => searchOwners({ query: { search, ...pageQuery }, signal }),
+    keepPreviousItems: true,
   });
   const emptyText = search
     ? { title: 'No owner matches', message: 'Try the start of a name, a pet, a phone number or an e-mail.' }

@@ -1,20 +1,18 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-
 import { Badge, Button, ListGroup, ListRow, QueryContent, Section } from '@/components/common';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import { useFormatters } from '@/hooks/useFormatters';
-import { listVisitHistoryInfiniteOptions, type Visit } from '@/services/api';
-import { PAGE_SIZE, pageOptions } from '@/utils/pagination';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { listVisitHistory, listVisitHistoryInfiniteQueryKey, type Visit } from '@/services/api';
 import { joinDetails } from '@/utils/text';
 
 import { EmptySectionCard } from './EmptySectionCard';
 import { AnswerList } from '../../components/AnswerList';
 
 export function VisitHistorySection({ ownerId }: { ownerId: string }) {
-  const visitsQuery = useInfiniteQuery({
-    ...listVisitHistoryInfiniteOptions({ path: { owner_id: ownerId }, query: { pageSize: PAGE_SIZE } }),
-    ...pageOptions,
-    select: ({ pages }) => pages.flat(),
+  const path = { owner_id: ownerId };
+  const visitsQuery = usePagedQuery({
+    queryKey: listVisitHistoryInfiniteQueryKey({ path }),
+    fetchPage: (query, signal) => listVisitHistory({ path, query, signal }),
   });
 
   return (
