@@ -84,7 +84,8 @@ export function PhotoCaptureSheet({ petId, kind, title, onClose }: PhotoCaptureS
         )}
         {photo ? (
           <Image
-            alt="The new photo"
+            accessible
+            aria-label="The new photo"
             resizeMode="contain"
             source={{ uri: photo.uri }}
             style={styles.preview}

@@ -29,7 +29,13 @@ export function PhotoViewerSheet({ photoId, title, onRetake, onClose }: PhotoVie
     <Sheet footer={footer} onClose={onClose} scrollable={false} title={title}>
       <QueryContent query={photoQuery} skeletonCount={1}>
         {({ dataUri }) => (
-          <Image alt={title} resizeMode="contain" source={{ uri: dataUri }} style={styles.photo} />
+          <Image
+            accessible
+            aria-label={title}
+            resizeMode="contain"
+            source={{ uri: dataUri }}
+            style={styles.photo}
+          />
         )}
       </QueryContent>
     </Sheet>
