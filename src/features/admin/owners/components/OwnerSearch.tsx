@@ -56,9 +56,9 @@ export function OwnerSearch({ onSelect }: OwnerSearchProps) {
         value={searchText}
       />
       <QueryContent query={ownersQuery} skeletonCount={4}>
-        {({ pages }) => (
+        {(owners) => (
           <FlashList
-            data={pages.flat()}
+            data={owners}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             keyExtractor={(owner) => owner.id}
