@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 
 import { Column, Row } from '@/components/common';
 import { ScreenFrame } from '@/components/layout';
@@ -8,6 +8,7 @@ import { useIsManager } from '@/features/admin/hooks/useAdminSections';
 import { IdleTimer } from '@/features/session/components/IdleTimer';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useScreenSize } from '@/hooks/useScreenSize';
+import { subscribeToChanges } from '@/services/socket';
 
 type AdminLayoutProps = PropsWithChildren<{
   /** The section opened from the menu; undefined while the menu itself is showing. */
@@ -18,6 +19,7 @@ export function AdminLayout({ sectionScreen, children }: AdminLayoutProps) {
   const { isWide } = useScreenSize();
   const isManager = useIsManager();
   useHardwareBack(sectionScreen === undefined);
+  useEffect(() => subscribeToChanges(), []);
 
   return (
     <SheetHost>

@@ -1,0 +1,42 @@
+import { io } from 'socket.io-client';
+
+import { useDeviceStore } from '@/stores/deviceStore';
+import { useSessionStore } from '@/stores/sessionStore';
+
+import { client } from './api/generated/client.gen';
+import { queryClient } from './queryClient';
+
+/** One write emits an event for each topic that it changed; those within this window share a refetch. */
+const COALESCE_WINDOW_MS = 250;
+
+/** Refetches the open queries whenever the location's data changes, until the returned function is called. */
+export function subscribeToChanges(): (() => void) | undefined {
+  const { baseURL } = client.getConfig();
+  const deviceToken = useDeviceStore.getState().binding?.token;
+  const sessionToken = useSessionStore.getState().session?.token;
+  if (!baseURL || !deviceToken || !sessionToken) return undefined;
+
+  let refetchTimer: ReturnType<typeof setTimeout> | undefined;
+  function scheduleRefetch() {
+    refetchTimer ??= setTimeout(() => {
+      refetchTimer = undefined;
+      void queryClient.invalidateQueries();
+    }, COALESCE_WINDOW_MS);
+  }
+
+  // Socket.IO would read a path prefix in the URL as a namespace.
+  const { origin, pathname } = new URL(baseURL);
+  const socket = io(origin, {
+    path: `${pathname.replace(/\/$/, '')}/socket.io`,
+    transports: ['websocket'],
+    auth: { deviceToken, sessionToken },
+  });
+  socket.on('changed', scheduleRefetch);
+  // The server does not replay the events that it emitted while this device was disconnected.
+  socket.on('connect', scheduleRefetch);
+
+  return () => {
+    clearTimeout(refetchTimer);
+    socket.disconnect();
+  };
+}
