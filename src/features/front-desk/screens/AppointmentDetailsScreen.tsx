@@ -1,7 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 
-import { AdminScreen } from '@/components/layout';
+import { getAppointmentCardDetailsOptions } from '@/services/api';
 
-export function AppointmentDetailsScreen(_props: StaticScreenProps<{ appointmentId: string }>) {
-  return <AdminScreen title="AppointmentDetails" />;
+import { CardDetails } from '../components/CardDetails';
+
+export function AppointmentDetailsScreen({ route }: StaticScreenProps<{ appointmentId: string }>) {
+  const path = { appointment_id: route.params.appointmentId };
+  const detailsQuery = useQuery(getAppointmentCardDetailsOptions({ path }));
+  return <CardDetails query={detailsQuery} title="Appointment" />;
 }
