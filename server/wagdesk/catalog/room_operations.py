@@ -9,6 +9,7 @@ from wagdesk.catalog.models import Room
 from wagdesk.catalog.operations import get_catalog_record, select_catalog_records
 from wagdesk.core.database import db
 from wagdesk.core.errors import ConflictError
+from wagdesk.core.occupancy import find_capacity_overflow
 from wagdesk.core.records import insert_record, update_record
 from wagdesk.locations.models import Location
 from wagdesk.locations.operations import lock_schedule
@@ -41,16 +42,10 @@ def archive_room(location: Location, room_id: UUID) -> None:
 
 def require_bookings_fit(location: Location, room: Room, capacity: int) -> None:
     """Refuse a `capacity` that the room's upcoming bookings exceed at any instant."""
-    bookings = list_room_bookings(room)
-    arrivals = [(booking.start, 1) for booking in bookings]
-    departures = [(booking.end, -1) for booking in bookings]
-    occupancy = 0
-    # At one instant departures sort first, so back-to-back bookings do not overlap.
-    for instant, occupancy_change in sorted(arrivals + departures):
-        occupancy += occupancy_change
-        if occupancy > capacity:
-            raise ConflictError(
-                "record_in_use",
-                f"{room.name} is booked for more pets than that on {format_start(location, instant)}. "
-                "Move or cancel an appointment first.",
-            )
+    intervals = [(booking.start, booking.end) for booking in list_room_bookings(room)]
+    if instant := find_capacity_overflow(intervals, capacity):
+        raise ConflictError(
+            "record_in_use",
+            f"{room.name} is booked for more pets than that on {format_start(location, instant)}. "
+            "Move or cancel an appointment first.",
+        )

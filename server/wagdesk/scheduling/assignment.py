@@ -5,6 +5,7 @@ from datetime import UTC, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
+from wagdesk.core.occupancy import find_capacity_overflow
 from wagdesk.scheduling.day_schedule import Assignment, DaySchedule, Interval, Requirement, Resource, Slot
 
 EPOCH = datetime.fromtimestamp(0, UTC)
@@ -136,14 +137,8 @@ def is_resource_free(schedule: DaySchedule, resource: Resource, interval: Interv
     assignments = schedule.list_overlapping_assignments(resource.id, interval)
     if len(assignments) < resource.capacity:
         return True
-    # At equal instants an end (-1) sorts before a start (+1), which keeps the intervals half-open.
-    changes = [(other.start, 1) for other in assignments] + [(other.end, -1) for other in assignments]
-    occupancy = 0
-    for _, change in sorted(changes):
-        occupancy += change
-        if occupancy >= resource.capacity:
-            return False
-    return True
+    intervals = [(other.start, other.end) for other in assignments]
+    return find_capacity_overflow(intervals, resource.capacity - 1) is None
 
 
 def is_pet_busy(
