@@ -1,6 +1,7 @@
 """`python -m dev`: prepare the development database, or serve the API from it in one process."""
 
 import logging
+import os
 import threading
 import time
 
@@ -46,9 +47,7 @@ def prepare_database(empty: bool) -> None:
 @click.option("--port", default=8082)
 def serve_api(host: str, port: int) -> None:
     """Serve the API, and run the periodic tasks that Celery beat runs in production."""
-    app = create_dev_app()
-    # Werkzeug's access log prints query strings, which hold phone numbers.
-    logging.getLogger("werkzeug").setLevel(logging.WARNING)
+    app = create_dev_app({"LOG_LEVEL": os.getenv("LOG_LEVEL") or "warning"})
     threading.Thread(target=run_periodic_tasks, args=[app], daemon=True).start()
     app.run(host, port)
 

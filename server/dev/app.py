@@ -22,7 +22,8 @@ def create_dev_app(config: Mapping[str, Any] | None = None, mailer: Mailer | Non
         "PIN_HMAC_KEY": "development-pin-hmac-key-not-for-production",
         "REDIS_URL": None,
         "CORS_ORIGINS": "*",
-        "CELERY": {"task_always_eager": True, "task_eager_propagates": True, "broker_url": "memory://"},
+        "BACKGROUND_THREADS": 0,
+        "CELERY": {"task_eager_propagates": True},
         **(config or {}),
     }
     payment_gateway = FakePaymentGateway(dev_config["DATABASE_URL"])

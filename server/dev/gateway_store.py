@@ -1,5 +1,6 @@
 """The fake gateway's tables: a PostgreSQL schema outside the product's metadata and transactions."""
 
+import threading
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any, LiteralString
@@ -7,6 +8,9 @@ from typing import Any, LiteralString
 import psycopg
 
 from wagdesk.payments.gateway import GatewayError
+
+# Keeps simultaneous payments from exhausting PostgreSQL's max_connections.
+MAX_CONNECTIONS = 4
 
 # The advisory lock serializes processes that start together; IF NOT EXISTS alone is not safe for that.
 CREATE_SCHEMA = """
@@ -42,12 +46,13 @@ CREATE TABLE IF NOT EXISTS fake_gateway.refunds (
 class GatewayStore:
     def __init__(self, database_url: str) -> None:
         self.database_url = database_url
+        self.connection_limit = threading.Semaphore(MAX_CONNECTIONS)
 
     @contextmanager
     def open_transaction(self) -> Iterator[psycopg.Connection]:
         """Yield a new connection that commits at the end of the block. Creates the schema if needed."""
         try:
-            with psycopg.connect(self.database_url, connect_timeout=5) as connection:
+            with self.connection_limit, psycopg.connect(self.database_url, connect_timeout=5) as connection:
                 if not connection.execute(
                     "SELECT 1 FROM pg_namespace WHERE nspname = 'fake_gateway'"
                 ).fetchone():

@@ -18,7 +18,8 @@ from tests.clients import (
     create_staff_client,
 )
 from tests.factories import DeviceFactory, LocationFactory, OwnerFactory, PetFactory, StaffFactory
-from tests.support import RecordingMailer, parse_local_time
+from tests.support import SECRETS, RecordingMailer, parse_local_time
+from wagdesk import create_app
 from wagdesk.auth.models import DeviceRole
 from wagdesk.core.database import Base, db
 
@@ -39,11 +40,39 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def app(database_url):
-    app = create_dev_app({"DATABASE_URL": database_url, "TESTING": True}, mailer=RecordingMailer())
+    # The pools of three pytest processes must fit PostgreSQL's default max_connections of 100.
+    config = {"DATABASE_URL": database_url, "TESTING": True, "WEB_THREADS": 20}
+    app = create_dev_app(config, mailer=RecordingMailer())
     app.test_client_class = ApiClient
     with app.app_context():
         flask_migrate.upgrade()
     return app
+
+
+@pytest.fixture
+def restore_celery(app):
+    """Undo a side effect of creating an application: its Celery instance becomes the current one."""
+    yield
+    app.extensions["celery"].set_current()
+    app.extensions["celery"].set_default()
+
+
+@pytest.fixture
+def create_production_app(database, database_url, mailer, restore_celery):
+    """Return a function that calls `create_app` on the test database, with further settings as keywords."""
+    apps = []
+
+    def create_with_settings(payment_gateway=None, mailer=mailer, **settings):
+        config = {"DATABASE_URL": database_url, "REDIS_URL": None, **SECRETS, **settings}
+        apps.append(create_app(config, payment_gateway, mailer))
+        apps[-1].test_client_class = ApiClient
+        return apps[-1]
+
+    yield create_with_settings
+    for app in apps:
+        app.extensions["background_executor"].shutdown(cancel_futures=True)
+        with app.app_context():
+            db.engine.dispose()
 
 
 @pytest.fixture

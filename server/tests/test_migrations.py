@@ -12,16 +12,13 @@ from wagdesk.core.database import Base, db
 
 
 @pytest.fixture
-def migrated_database(app):
+def migrated_database(restore_celery):
     url = get_database_url(f"wagdesk_test_{uuid4().hex[:12]}")
     create_database(url)
     with create_dev_app({"DATABASE_URL": url}).app_context():
         flask_migrate.upgrade()
         yield db.engine
     drop_database(url)
-    # Creating an application makes its Celery instance the current one.
-    app.extensions["celery"].set_current()
-    app.extensions["celery"].set_default()
 
 
 def test_migrations_match_the_models(database):

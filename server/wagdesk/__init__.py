@@ -12,10 +12,18 @@ from flask_migrate import Migrate
 from werkzeug.utils import find_modules
 
 from wagdesk.core.api import create_api
+from wagdesk.core.application import (
+    REQUEST_ID_HEADER,
+    Application,
+    register_request_hooks,
+    trust_forwarded_headers,
+)
+from wagdesk.core.background import init_background_threads
 from wagdesk.core.config import MIGRATIONS_DIRECTORY, load_config
 from wagdesk.core.database import db
 from wagdesk.core.error_handlers import register_error_handlers
 from wagdesk.core.jobs import init_celery
+from wagdesk.core.logs import configure_logging
 from wagdesk.core.transactions import finish_request_transaction
 from wagdesk.front_desk.live_updates import init_live_updates
 from wagdesk.notifications.mailer import Mailer, init_mailer
@@ -29,19 +37,24 @@ def create_app(
     mailer: Mailer | None = None,
 ) -> Flask:
     """Build the application from the environment; `config` overrides single settings."""
-    app = Flask(__name__, static_folder=None)
+    app = Application(__name__, static_folder=None)
     app.config.update(load_config(config or {}))
+    configure_logging(app.config["LOG_LEVEL"])
+    register_request_hooks(app)
 
     import_feature_modules("models")
     import_feature_modules("tasks")
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
     JWTManager(app)
-    CORS(app, origins=app.config["CORS_ORIGINS"], max_age=600)
+    CORS(app, origins=app.config["CORS_ORIGINS"], expose_headers=[REQUEST_ID_HEADER], max_age=600)
+    init_background_threads(app)
     init_celery(app)
     init_payment_gateway(app, payment_gateway)
     init_mailer(app, mailer)
     init_live_updates(app)
+    # Wraps the Socket.IO middleware, whose origin check needs the forwarded host.
+    trust_forwarded_headers(app)
 
     api = create_api(app)
     for module in import_feature_modules("routes"):

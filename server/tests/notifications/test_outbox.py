@@ -3,9 +3,11 @@ from email import message_from_bytes, policy
 
 import pytest
 
+from tests.support import build_registration, count_rows, get_invalid_fields
 from wagdesk.core.transactions import commit_transaction, rollback_transaction
+from wagdesk.notifications.models import OutboxMessage
 from wagdesk.notifications.operations import queue_mail
-from wagdesk.notifications.tasks import deliver_outbox
+from wagdesk.notifications.tasks import clean_up_outbox, deliver_outbox
 
 
 @pytest.fixture
@@ -61,3 +63,20 @@ def test_location_name_stays_text_in_the_from_header(queue_welcome_mail, locatio
     [sender] = message_from_bytes(mailer.messages[0].as_bytes(), policy=policy.default)["From"].addresses
 
     assert sender.display_name == location.name
+
+
+@pytest.mark.parametrize(("age_days", "expected_row_count"), [(29, 1), (30, 0)])
+def test_mail_is_deleted_after_30_days(queue_welcome_mail, clock, age_days, expected_row_count):
+    queue_welcome_mail()
+    commit_transaction()
+    clock.shift(timedelta(days=age_days))
+
+    clean_up_outbox.delay()
+
+    assert count_rows(OutboxMessage) == expected_row_count
+
+
+def test_address_that_needs_smtputf8_is_refused(device_client):
+    response = device_client.post("/owners", json={**build_registration(), "email": "zoë@example.com"})
+
+    assert get_invalid_fields(response) == {"email"}

@@ -1,17 +1,7 @@
-import base64
-import io
-
 import pytest
-import zxingcpp
-from PIL import Image
 
 from tests.factories import OwnerFactory
-from tests.support import get_error
-
-
-def decode_qr_png(png):
-    [barcode] = zxingcpp.read_barcodes(Image.open(io.BytesIO(png)).convert("L"))
-    return barcode.text
+from tests.support import decode_qr_data_uri, decode_qr_png, get_error
 
 
 @pytest.fixture
@@ -30,9 +20,7 @@ def test_image_in_the_welcome_mail_identifies_the_owner(desk_client, scan_pass, 
 def test_image_shown_to_staff_holds_the_token(desk_client, owner):
     image_uri = desk_client.get(f"/admin/owners/{owner.id}/pass").json["imageUri"]
 
-    png = base64.b64decode(image_uri.removeprefix("data:image/png;base64,"))
-
-    assert decode_qr_png(png) == owner.owner_qr_token
+    assert decode_qr_data_uri(image_uri) == owner.owner_qr_token
 
 
 def test_pass_gives_the_same_profile_as_the_last_four(device_client, scan_pass, owner):

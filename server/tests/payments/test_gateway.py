@@ -3,6 +3,7 @@ import pytest
 from dev.app import create_dev_app
 from dev.payment_gateway import FakePaymentGateway
 from tests.payments.gateway_contract import PaymentGatewayContract, build_charge
+from tests.support import SECRETS
 from wagdesk import create_app
 from wagdesk.core.config import ConfigurationError
 
@@ -22,12 +23,9 @@ class TestFakePaymentGateway(PaymentGatewayContract):
 
 
 @pytest.fixture
-def config(app, tmp_path):
+def config(restore_celery, tmp_path):
     """Settings whose database socket does not exist."""
-    yield {"DATABASE_URL": f"postgresql:///wagdesk?host={tmp_path}", "SECRET_KEY": "a", "PIN_HMAC_KEY": "b"}
-    # Each new application makes its own Celery instance the default.
-    app.extensions["celery"].set_default()
-    app.extensions["celery"].set_current()
+    return {"DATABASE_URL": f"postgresql:///wagdesk?host={tmp_path}", **SECRETS}
 
 
 def test_dev_app_starts_without_a_database(config):

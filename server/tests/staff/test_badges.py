@@ -1,18 +1,11 @@
-import base64
-import io
-
 import pytest
-import zxingcpp
-from PIL import Image
 
 from tests.factories import StaffFactory
-from tests.support import get_error
+from tests.support import decode_qr_data_uri, get_error
 
 
 def scan_badge(client, badge):
-    png_bytes = base64.b64decode(badge["imageUri"].removeprefix("data:image/png;base64,"))
-    [barcode] = zxingcpp.read_barcodes(Image.open(io.BytesIO(png_bytes)).convert("L"))
-    return client.post("/staff/identify", json={"badgeToken": barcode.text})
+    return client.post("/staff/identify", json={"badgeToken": decode_qr_data_uri(badge["imageUri"])})
 
 
 @pytest.mark.parametrize("method", ["GET", "POST"])

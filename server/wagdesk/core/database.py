@@ -57,4 +57,6 @@ class LocationRecord(Record):
 
 
 # With the connection in UTC, differences between loaded timestamps are elapsed time across clock changes.
-db = SQLAlchemy(metadata=Base.metadata, engine_options={"connect_args": {"options": "-c timezone=UTC"}})
+CONNECTION_ARGUMENTS = {"options": "-c timezone=UTC", "connect_timeout": 5}
+
+db = SQLAlchemy(metadata=Base.metadata, engine_options={"connect_args": CONNECTION_ARGUMENTS})

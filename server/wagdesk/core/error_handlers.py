@@ -5,9 +5,11 @@ from http import HTTPStatus
 
 from flask import Flask, Response, jsonify
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from wagdesk.core.errors import ApiError
+from wagdesk.core.logs import describe_exception
 
 logger = logging.getLogger(__name__)
 
@@ -22,6 +24,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(HTTPException, render_http_error)
     app.register_error_handler(OperationalError, render_database_error)
+    app.register_error_handler(PoolTimeoutError, render_database_error)
 
 
 def render_api_error(error: ApiError) -> Response:
@@ -37,7 +40,9 @@ def render_http_error(error: HTTPException) -> tuple[Response, int, list[tuple[s
     return render_api_error(ApiError(code, message)), error.code or HTTPStatus.BAD_REQUEST, headers
 
 
-def render_database_error(error: OperationalError) -> tuple[Response, int]:
-    logger.error("Database operation failed", exc_info=error)
+def render_database_error(error: OperationalError | PoolTimeoutError) -> Response:
+    logger.error("Database is unavailable: %s", describe_exception(error.__cause__ or error))
     refusal = ApiError("service_unavailable", "We can't reach our records right now. Please try again.")
-    return render_api_error(refusal), HTTPStatus.SERVICE_UNAVAILABLE
+    response = render_api_error(refusal)
+    response.status_code = HTTPStatus.SERVICE_UNAVAILABLE
+    return response

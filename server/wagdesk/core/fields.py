@@ -52,7 +52,10 @@ class Email(Text):
 
 def normalize_email(value: str) -> str:
     try:
-        address = validate_email(value, check_deliverability=False, test_environment=True)
+        # The mail transport has no SMTPUTF8, which a local part outside ASCII would need.
+        address = validate_email(
+            value, allow_smtputf8=False, check_deliverability=False, test_environment=True
+        )
     except EmailNotValidError:
         raise ValidationError("Enter an e-mail address like name@example.com.") from None
     return address.normalized.lower()

@@ -1,41 +1,44 @@
 """Transaction boundaries. Operations flush; the request, task or command around them commits."""
 
-import logging
 from collections.abc import Callable
 
 from flask import Response, request
+from sqlalchemy.exc import OperationalError
 
+from wagdesk.core.background import run_in_background
 from wagdesk.core.database import db
-
-logger = logging.getLogger(__name__)
+from wagdesk.core.error_handlers import render_database_error
 
 CALLBACKS_KEY = "after_commit_callbacks"
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:
-    """Call `callback` once the current transaction has committed; a rollback discards it."""
+    """Call `callback` once the current transaction has committed; a rollback discards it.
+
+    It runs in another thread, so it must capture plain values and no ORM records.
+    """
     db.session.info.setdefault(CALLBACKS_KEY, []).append(callback)
 
 
 def commit_transaction() -> None:
     db.session.commit()
     for callback in db.session.info.pop(CALLBACKS_KEY, []):
-        try:
-            callback()
-        except Exception:
-            # The write is durable, so an unreachable broker must not be reported as a failed write.
-            logger.exception("After-commit callback failed")
+        run_in_background(callback)
 
 
 def rollback_transaction() -> None:
-    db.session.rollback()
     db.session.info.pop(CALLBACKS_KEY, None)
+    db.session.rollback()
 
 
 def finish_request_transaction(response: Response) -> Response:
     """Commit a successful write request. Refused requests and GET requests change nothing."""
-    if response.status_code < 400 and request.method != "GET":
-        commit_transaction()
-    else:
-        rollback_transaction()
+    try:
+        if response.status_code < 400 and request.method != "GET":
+            commit_transaction()
+        else:
+            rollback_transaction()
+    except OperationalError as error:
+        # Flask turns any exception of an after-request hook into a 500, whatever handlers are registered.
+        return render_database_error(error)
     return response

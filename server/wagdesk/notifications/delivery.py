@@ -2,15 +2,16 @@
 
 import logging
 from datetime import timedelta
-from email.utils import formataddr
-from uuid import UUID
+from email.headerregistry import Address
+from smtplib import SMTPServerDisconnected
 
 from flask import current_app
 from flask_mail import Message
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 
 from wagdesk.core.database import db
 from wagdesk.core.local_time import get_now
+from wagdesk.core.logs import describe_exception
 from wagdesk.core.qr_codes import render_qr_png
 from wagdesk.core.transactions import commit_transaction
 from wagdesk.notifications.mailer import get_mailer
@@ -20,17 +21,21 @@ logger = logging.getLogger(__name__)
 
 RETRY_DELAY_STEP = timedelta(minutes=2)
 MAX_RETRY_DELAY = timedelta(hours=6)
+RETENTION_PERIOD = timedelta(days=30)
 
 
 def deliver_due_messages() -> None:
     while outbox_message := lock_next_due_message():
-        message_id, message = outbox_message.id, build_message(outbox_message)
-        # Committing the next attempt first keeps other workers off the message with no lock held during SMTP.
-        outbox_message.attempt_count += 1
-        retry_delay = min(RETRY_DELAY_STEP * outbox_message.attempt_count, MAX_RETRY_DELAY)
-        outbox_message.next_attempt_at = get_now() + retry_delay
-        commit_transaction()
-        send_message(message_id, message)
+        claim_message(outbox_message)
+        try:
+            get_mailer().send(build_message(outbox_message))
+        except Exception as error:
+            logger.warning("Delivery of mail %s failed: %s", outbox_message.id, describe_exception(error))
+            # With an unresponsive server, each further message would occupy the worker for a full timeout.
+            if isinstance(error, TimeoutError | SMTPServerDisconnected):
+                return
+        else:
+            mark_message_sent(outbox_message)
 
 
 def lock_next_due_message() -> OutboxMessage | None:
@@ -43,10 +48,22 @@ def lock_next_due_message() -> OutboxMessage | None:
     )
 
 
+def claim_message(outbox_message: OutboxMessage) -> None:
+    """Commit the next attempt, which keeps other workers off the message with no lock held during SMTP."""
+    outbox_message.attempt_count += 1
+    retry_delay = min(RETRY_DELAY_STEP * outbox_message.attempt_count, MAX_RETRY_DELAY)
+    outbox_message.next_attempt_at = get_now() + retry_delay
+    db.session.flush()
+    # A detached record keeps its values after the commit, so reading them opens no new transaction.
+    db.session.expunge(outbox_message)
+    commit_transaction()
+
+
 def build_message(outbox_message: OutboxMessage) -> Message:
     message = Message(
         subject=outbox_message.subject,
-        sender=formataddr((outbox_message.sender_name, current_app.config["MAIL_DEFAULT_SENDER"])),
+        # `Address` quotes the name and leaves its encoding to Flask-Mail.
+        sender=str(Address(outbox_message.sender_name, addr_spec=current_app.config["MAIL_DEFAULT_SENDER"])),
         recipients=[outbox_message.recipient],
         body=outbox_message.text_body,
         html=outbox_message.html_body,
@@ -57,12 +74,14 @@ def build_message(outbox_message: OutboxMessage) -> Message:
     return message
 
 
-def send_message(message_id: UUID, message: Message) -> None:
-    try:
-        get_mailer().send(message)
-    except OSError as error:
-        # The text of an SMTP error can contain the recipient's address, so only its type is logged.
-        logger.warning("Delivery of outbox message %s failed: %s", message_id, type(error).__name__)
-        return
-    db.session.execute(update(OutboxMessage).where(OutboxMessage.id == message_id).values(sent_at=get_now()))
+def mark_message_sent(outbox_message: OutboxMessage) -> None:
+    db.session.execute(update(OutboxMessage).filter_by(id=outbox_message.id).values(sent_at=get_now()))
     commit_transaction()
+
+
+def delete_expired_messages() -> None:
+    """Delete the messages older than `RETENTION_PERIOD`, which also ends the retries of an unsent one."""
+    statement = delete(OutboxMessage).where(OutboxMessage.created_at <= get_now() - RETENTION_PERIOD)
+    for message in db.session.execute(statement.returning(OutboxMessage.id, OutboxMessage.sent_at)):
+        if message.sent_at is None:
+            logger.error("Mail %s was not delivered within %d days", message.id, RETENTION_PERIOD.days)

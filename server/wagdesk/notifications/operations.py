@@ -37,5 +37,5 @@ def queue_mail(
             qr_token=owner.owner_qr_token if include_qr_code else None,
         )
     )
-    # Without a broker this fails at once, and the periodic run of the same task sends the message.
+    # If the broker is down, the periodic run of the same task sends the message.
     run_after_commit(lambda: deliver_outbox.apply_async(retry=False))

@@ -12,7 +12,7 @@ from wagdesk.payments.schemas import CardEntrySchema, SavedCardSchema
 
 blueprint = Blueprint("cards", __name__, template_folder="templates")
 
-CARD_PAGE_HEADERS = {"Cache-Control": "no-store", "Referrer-Policy": "no-referrer"}
+CARD_PAGE_HEADERS = {"Referrer-Policy": "no-referrer"}
 HTML_CONTENT = {"schema": {"type": "string"}, "content_type": "text/html"}
 
 

@@ -63,10 +63,9 @@ def list_pet_photos(pet_id: UUID) -> list[PetPhoto]:
 @blueprint.get("/photos/<uuid:photo_id>")
 @require_scope(Scope.ANY_SESSION)
 @blueprint.response(200, PetPhotoContentSchema)
-def get_pet_photo(photo_id: UUID) -> tuple[PetPhoto, dict[str, str]]:
+def get_pet_photo(photo_id: UUID) -> PetPhoto:
     """Return the image as a data URI, which the app shows without writing it to disk."""
-    photo = photo_operations.get_photo(get_current_location(), get_caller(), photo_id)
-    return photo, {"Cache-Control": "no-store"}
+    return photo_operations.get_photo(get_current_location(), get_caller(), photo_id)
 
 
 @blueprint.delete("/photos/<uuid:photo_id>")
