@@ -1,14 +1,12 @@
 import { type Ref, useState } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { Icon, type IconName, Text } from '@/components/common';
 import { colors, fontFamilies, MAX_FONT_SCALE, sizes, spacing } from '@/constants';
 import { recordActivity } from '@/stores/idleStore';
+import { useSessionStore } from '@/stores/sessionStore';
 
 import { inputStyles } from './inputStyles';
-
-/** Android keyboards learn from every plain text field, but not from a password field. */
-const PRIVATE_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'default';
 
 export type InputProps = Omit<TextInputProps, 'style' | 'onBlur' | 'onFocus'> & {
   label: string;
@@ -31,6 +29,8 @@ export function Input({
   ...inputProps
 }: InputProps) {
   const [isFocused, setIsFocused] = useState(false);
+  // Owners get no clipboard, which would carry text from one person to the next.
+  const isOwnerFlow = useSessionStore((state) => state.flow !== null);
 
   function handleBlur() {
     setIsFocused(false);
@@ -48,9 +48,8 @@ export function Input({
         aria-label={label}
         autoComplete="off"
         autoCorrect={false}
-        contextMenuHidden
+        contextMenuHidden={isOwnerFlow}
         importantForAutofill="no"
-        keyboardType={inputProps.secureTextEntry ? 'default' : PRIVATE_KEYBOARD_TYPE}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         onBlur={handleBlur}
         onChangeText={handleChangeText}
