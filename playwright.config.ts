@@ -19,6 +19,10 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     viewport: { width: 390, height: 844 },
   },
+  projects: [
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 30 * 60_000, workers: 1 },
+  ],
   webServer: [
     {
       command: `${python} -m dev prepare --empty && ${python} -m dev serve --port ${API_PORT}`,
