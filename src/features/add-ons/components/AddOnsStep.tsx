@@ -11,6 +11,7 @@ import {
   removeAddOn,
 } from '@/services/api';
 import { waitForRefetch } from '@/services/queryClient';
+import { joinDetails } from '@/utils/text';
 
 import { AddOnCard } from './AddOnCard';
 import { RunningTotal } from './RunningTotal';
@@ -38,7 +39,7 @@ export function AddOnsStep({ appointment, submitLabel, onSubmit }: AddOnsStepPro
     <StepScreen
       footer={footer}
       step={3}
-      subtitle={`They go with ${appointment.service.name}. You pay at pick-up.`}
+      subtitle={joinDetails(appointment.service.name, 'You pay at pick-up.')}
       title={`Any extras for ${appointment.pet.name}?`}
     >
       <QueryContent query={menuQuery}>

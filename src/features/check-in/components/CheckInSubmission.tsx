@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { Button, IllustratedMessage, Notice, Skeleton } from '@/components/common';
 import { StepScreen } from '@/components/layout';
 import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
+import { useOpenFlow } from '@/hooks/useOpenFlow';
 import { useOwner } from '@/hooks/useOwner';
 import { type CheckInOption, getErrorMessage, isRefusal } from '@/services/api';
 
@@ -14,6 +15,7 @@ import { type CheckInDraft, getPurposeName } from '../checkInSteps';
 /** Sends `draft` when it mounts, then shows who is checked in, and who is not and why. */
 export function CheckInSubmission({ draft }: { draft: CheckInDraft }) {
   const owner = useOwner();
+  const openFlow = useOpenFlow();
   const [result, setResult] = useState<CheckInResult | null>(null);
   const { mutate: sendOptions, isPending } = useMutation({
     mutationFn: (options: CheckInOption[]) => checkInOptions(owner.id, options, draft.answersByKey),
@@ -34,16 +36,19 @@ export function CheckInSubmission({ draft }: { draft: CheckInDraft }) {
   if (failures.length === 0) return <VisitConfirmation visits={visits} />;
 
   const notices = failures.map((failure) => <FailureNotice failure={failure} key={failure.option.id} />);
+  const actionVariant = visits.length > 0 ? 'soft' : 'primary';
   const actions = (
     <>
-      {failures.some(({ error }) => !isRefusal(error)) && (
+      {failures.some(({ error }) => !isRefusal(error)) ? (
         <Button
           icon="refresh"
           label="Retry"
           loading={isPending}
           onPress={() => sendOptions(failures.map(({ option }) => option))}
-          variant={visits.length > 0 ? 'soft' : 'primary'}
+          variant={actionVariant}
         />
+      ) : (
+        <Button label="Back to the list" onPress={() => openFlow('checkIn')} variant={actionVariant} />
       )}
       <CallStaffButton topic="check_in" />
     </>

@@ -19,7 +19,7 @@ type QuestionsStepProps = PropsWithChildren<{
   onSubmit: (answers: AnswerInput[]) => void;
 }>;
 
-/** A whole step that asks a plan's questions about one pet, with `children` under them. */
+/** A whole step that asks a plan's questions about one pet, with `children` above them. */
 export function QuestionsStep({
   pet,
   planName,
@@ -53,6 +53,7 @@ export function QuestionsStep({
       subtitle="Your answers go to the staff on duty."
       title={`${questions.length === 1 ? 'One question' : 'A few questions'} about ${pet.name}`}
     >
+      {children}
       <Card>
         <Column gap="lg">
           <ItemSummary leading={<PetPortrait pet={pet} />} subtitle={planName} title={pet.name} />
@@ -62,7 +63,6 @@ export function QuestionsStep({
           ))}
         </Column>
       </Card>
-      {children}
     </StepScreen>
   );
 }

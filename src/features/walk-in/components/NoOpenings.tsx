@@ -12,8 +12,8 @@ const textsByReason = {
   },
   fully_booked: { title: "We're fully booked today", message: 'Our staff can book you another day.' },
   no_staff: {
-    title: 'Nobody is clocked in for walk-ins',
-    message: 'Our staff can tell you when someone will be here.',
+    title: 'Nobody is clocked in',
+    message: 'No one who takes walk-ins is on duty right now. Please ask us when to come back.',
   },
   no_room: {
     title: 'No room is ready for walk-ins',

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { Button, ErrorNotice, QueryContent, Skeleton } from '@/components/common';
+import { Button, ErrorNotice, IllustratedMessage, QueryContent, Skeleton } from '@/components/common';
 import { StepScreen } from '@/components/layout';
 import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
@@ -28,12 +28,26 @@ export function WalkInRepeatScreen({ route }: StaticScreenProps<{ appointment: A
       title="Who's next?"
     >
       <QueryContent query={petsQuery} skeletonCount={2}>
-        {(pets) => pets.map((pet) => <RepeatCard appointment={appointment} key={pet.id} pet={pet} />)}
+        {(pets) => <OtherPets appointment={appointment} pets={pets} />}
       </QueryContent>
       <AddPetButton />
       <CallStaffButton size="compact" topic="walk_in" variant="link" />
     </StepScreen>
   );
+}
+
+function OtherPets({ appointment, pets }: { appointment: Appointment; pets: Pet[] }) {
+  const otherPets = pets.filter(({ id }) => id !== appointment.petId);
+  if (otherPets.length === 0) {
+    return (
+      <IllustratedMessage
+        illustration="empty"
+        message="It only takes a name to add one."
+        title="No other pets yet"
+      />
+    );
+  }
+  return otherPets.map((pet) => <RepeatCard appointment={appointment} key={pet.id} pet={pet} />);
 }
 
 function RepeatCard({ appointment, pet }: { appointment: Appointment; pet: Pet }) {
