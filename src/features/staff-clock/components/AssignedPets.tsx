@@ -33,7 +33,7 @@ export function AssignedPets() {
       <Card>
         <ItemSummary
           leading={<IconTile icon="paw" />}
-          subtitle="Your bookings and walk-ins will show here."
+          subtitle="Bookings and walk-ins show here."
           title="No pets yet"
         />
       </Card>

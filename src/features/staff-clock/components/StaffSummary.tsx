@@ -22,7 +22,7 @@ export function StaffSummary({ staff, heading }: StaffSummaryProps) {
         </Text>
         <ClockStateBadge staff={staff} />
       </Column>
-      <Row align="stretch">
+      <Row align="stretch" style={styles.hours}>
         <HoursTile fill="primarySoft" label="Today" minutes={staff.minutesToday} />
         <HoursTile fill="selectedBackground" label="This week" minutes={staff.minutesThisWeek} />
       </Row>
@@ -51,5 +51,6 @@ function HoursTile({ label, minutes, fill }: HoursTileProps) {
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', marginBottom: spacing.md },
   heading: { maxWidth: '100%' },
+  hours: { marginBottom: spacing.xs },
   tile: { borderRadius: radii.card, padding: spacing.lg },
 });

@@ -55,7 +55,7 @@ function QueuedConfirmation({ event }: { event: ClockEvent }) {
     >
       {eventCount > 0 ? (
         <Notice
-          message="That happens by itself when we're back online."
+          message="We'll do that once we're back online."
           title={formatQueuedCount(eventCount)}
           tone="primary"
         />

@@ -47,7 +47,7 @@ export function StaffDayScreen({ route }: StaffDayScreenProps) {
   const footer = staff.staleEntry ? (
     <>
       <Notice
-        message="Tell us when it ended, then you can clock in."
+        message="Tell us when it ended, then clock in."
         title="Your last shift is still open"
         tone="warning"
       />

@@ -18,7 +18,7 @@ export function NoEntriesMessage() {
   return (
     <IllustratedMessage
       illustration="empty"
-      message="Choose other dates, or add a shift that was missed."
+      message="Choose other dates, or add a missed shift."
       title="No shifts on these dates"
     />
   );

@@ -54,7 +54,7 @@ export function RejectedEventActions({ event }: RejectedEventProps) {
       />
       <Column fill>
         <Button
-          label="Add to timesheet"
+          label="Count it"
           onPress={() => navigation.navigate('ClockEventResolution', { event })}
           size="compact"
           variant="soft"

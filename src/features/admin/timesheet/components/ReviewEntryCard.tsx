@@ -4,7 +4,7 @@ import { Button, Card, Column, ErrorNotice, Notice, Row } from '@/components/com
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { approveTimeEntryMutation, type TimesheetEntry } from '@/services/api';
 
-import { EntrySummary } from './EntryCard';
+import { EntrySummary } from './EntrySummary';
 
 export function ReviewEntryCard({ entry }: { entry: TimesheetEntry }) {
   const navigation = useStackNavigation();
@@ -14,7 +14,7 @@ export function ReviewEntryCard({ entry }: { entry: TimesheetEntry }) {
   if (entry.stale) {
     return (
       <Card>
-        <EntrySummary entry={entry} showDate />
+        <EntrySummary entry={entry} />
         <Notice
           message="These hours don't count until the shift has an end time."
           title="They never clocked out"
@@ -26,7 +26,7 @@ export function ReviewEntryCard({ entry }: { entry: TimesheetEntry }) {
   }
   return (
     <Card>
-      <EntrySummary entry={entry} showDate />
+      <EntrySummary entry={entry} />
       <Notice
         message="They entered the end time themselves later."
         title="They forgot to clock out"

@@ -1,9 +1,10 @@
-import { ScrollView, StyleSheet } from 'react-native';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Initials, ListGroup, ListRow, Section, Text } from '@/components/common';
 import { spacing } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import type { Timesheet, TimesheetTotal } from '@/services/api';
 import { formatDuration } from '@/utils/dates';
@@ -17,6 +18,7 @@ function getStatusText({ needsReview, hasOpenEntry }: TimesheetTotal): string | 
 export function StaffTotals({ timesheet, header }: { timesheet: Timesheet; header?: ReactNode }) {
   const navigation = useStackNavigation();
   const { formatMoney } = useFormatters();
+  const { isLarge } = useScreenSize();
   const { totals, startDate, endDate } = timesheet;
 
   return (
@@ -27,7 +29,7 @@ export function StaffTotals({ timesheet, header }: { timesheet: Timesheet; heade
           {totals.map((total) => (
             <ListRow
               key={total.staff.id}
-              leading={<Initials name={total.staff.name} size={40} />}
+              leading={isLarge && <Initials name={total.staff.name} size={40} />}
               onPress={() =>
                 navigation.navigate('StaffTimesheet', { staff: total.staff, range: { startDate, endDate } })
               }

@@ -10,8 +10,8 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { correctTimeEntryMutation, type TimesheetEntry } from '@/services/api';
 
 import { CorrectionHistory } from '../components/CorrectionHistory';
-import { EntrySummary } from '../components/EntryCard';
 import { EntryFields } from '../components/EntryFields';
+import { EntrySummary } from '../components/EntrySummary';
 import { entryFormSchema, getEntryTimes, getEntryValues } from '../entryForm';
 
 export function TimeEntryCorrectionScreen({ route }: StaticScreenProps<{ entry: TimesheetEntry }>) {
@@ -39,7 +39,7 @@ export function TimeEntryCorrectionScreen({ route }: StaticScreenProps<{ entry: 
     >
       <Column gap="lg">
         <Card>
-          <EntrySummary entry={entry} showDate />
+          <EntrySummary entry={entry} />
         </Card>
         <EntryFields control={form.control} isEndOptional={entry.clockOut === null && !entry.stale} />
         <CorrectionHistory corrections={entry.corrections} />
