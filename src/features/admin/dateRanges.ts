@@ -5,7 +5,9 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 /** The days from `startDate` through `endDate`, both `YYYY-MM-DD`. */
 export type DateRange = { startDate: string; endDate: string };
 
-type DateRangePreset = { label: string; range: DateRange };
+export const PRESET_UNITS = ['Day', 'Week', 'Month'] as const;
+
+type DateRangePreset = { label: string; unit: (typeof PRESET_UNITS)[number]; range: DateRange };
 
 export function getDayRange(date: string): DateRange {
   return { startDate: date, endDate: date };
@@ -42,12 +44,12 @@ export function shiftRange(range: DateRange, direction: 1 | -1): DateRange {
 
 export function listPresets(today: string): DateRangePreset[] {
   return [
-    { label: 'Today', range: getDayRange(today) },
-    { label: 'Yesterday', range: getDayRange(addDays(today, -1)) },
-    { label: 'This week', range: getWeekRange(today) },
-    { label: 'Last week', range: shiftRange(getWeekRange(today), -1) },
-    { label: 'This month', range: getMonthRange(today) },
-    { label: 'Last month', range: shiftRange(getMonthRange(today), -1) },
+    { label: 'Today', unit: 'Day', range: getDayRange(today) },
+    { label: 'Yesterday', unit: 'Day', range: getDayRange(addDays(today, -1)) },
+    { label: 'This week', unit: 'Week', range: getWeekRange(today) },
+    { label: 'Last week', unit: 'Week', range: shiftRange(getWeekRange(today), -1) },
+    { label: 'This month', unit: 'Month', range: getMonthRange(today) },
+    { label: 'Last month', unit: 'Month', range: shiftRange(getMonthRange(today), -1) },
   ];
 }
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { Divider } from '@/components/common';
+import { Column, Divider } from '@/components/common';
 import { DateTimeField, OptionGroup, SubmitButton } from '@/components/form';
 import { Sheet } from '@/components/modal';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useToday } from '@/hooks/useWallClock';
 
-import { type DateRange, findPreset, listPresets } from '../dateRanges';
+import { type DateRange, findPreset, listPresets, PRESET_UNITS } from '../dateRanges';
 
 const dateRangeSchema = z
   .object({ startDate: z.iso.date(), endDate: z.iso.date() })
@@ -37,12 +37,19 @@ export function DateRangeSheet({ range, onSelect, onClose }: DateRangeSheetProps
       onClose={onClose}
       title="Choose dates"
     >
-      <OptionGroup
-        label="Period"
-        onPress={selectPreset}
-        options={presets.map(({ label }) => ({ value: label, label }))}
-        selectedValues={selectedPreset ? [selectedPreset.label] : []}
-      />
+      <Column gap="sm">
+        {PRESET_UNITS.map((unit) => (
+          <OptionGroup
+            key={unit}
+            label={unit}
+            onPress={selectPreset}
+            options={presets
+              .filter((preset) => preset.unit === unit)
+              .map(({ label }) => ({ value: label, label }))}
+            selectedValues={selectedPreset ? [selectedPreset.label] : []}
+          />
+        ))}
+      </Column>
       <Divider />
       <DateTimeField control={form.control} label="Start date" name="startDate" />
       <DateTimeField control={form.control} label="End date" name="endDate" />

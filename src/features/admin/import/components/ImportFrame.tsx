@@ -9,6 +9,7 @@ import type { ImportJob } from '../hooks/useImportJob';
 export type ImportStepProps = { job: ImportJob; onChooseFile: () => void };
 
 type ImportFrameProps = Omit<ComponentProps<typeof AdminScreen>, 'title' | 'subtitle'> & {
+  title?: string;
   ownerImport?: OwnerImport;
 };
 

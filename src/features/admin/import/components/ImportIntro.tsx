@@ -1,4 +1,4 @@
-import { Button, Column, IconTile, ListGroup, ListRow, Notice, Text } from '@/components/common';
+import { Button, IconTile, ListGroup, ListRow, Notice, Text } from '@/components/common';
 import { useIsOnline } from '@/stores/connectionStore';
 
 import { ImportFrame } from './ImportFrame';
@@ -15,7 +15,7 @@ const FILE_FACTS = [
   {
     icon: 'call',
     tone: 'purple',
-    title: 'A name and a phone number',
+    title: 'Name and phone number',
     subtitle:
       'That is all an owner needs. The kiosk asks for the rest, and the waiver, on their first visit.',
   },
@@ -46,7 +46,7 @@ export function ImportIntro({ upload }: { upload: FileUpload }) {
       ) : null}
       <Button
         disabled={!isOnline}
-        icon="document-attach-outline"
+        icon="document-outline"
         label={upload.isUploading ? 'Uploading…' : 'Choose a CSV file'}
         loading={upload.isUploading}
         onPress={upload.chooseFile}
@@ -56,14 +56,10 @@ export function ImportIntro({ upload }: { upload: FileUpload }) {
 
   return (
     <ImportFrame footer={footer}>
-      <Column gap="xs">
-        <Text aria-level={2} role="heading" variant="heading">
-          Bring your customer list with you
-        </Text>
-        <Text color="textMuted">
-          Export it from your old software or a spreadsheet. You see a preview before anything is added.
-        </Text>
-      </Column>
+      <Text color="textMuted">
+        Export your customer list from your old software or a spreadsheet. You see a preview before anything
+        is added.
+      </Text>
       <ListGroup>
         {FILE_FACTS.map(({ icon, tone, title, subtitle }) => (
           <ListRow

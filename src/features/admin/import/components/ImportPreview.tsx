@@ -29,13 +29,20 @@ export function ImportPreview({ job, report, onChooseFile, onDone }: ImportPrevi
       footer={job.error ? <ErrorNotice error={job.error} /> : null}
       ownerImport={job.ownerImport}
       primaryAction={primaryAction}
+      title="Import preview"
       width="full"
     >
       <ImportCounts report={report} />
-      {!additions && <Notice message="There is nothing new to import from this file." tone="warning" />}
       {duplicates ? (
-        <Notice message={`Already in Wagdesk, so not added again: ${duplicates}.`} tone="primary" />
+        <Notice
+          message={`Already in Wagdesk, so not added again: ${duplicates}.`}
+          title={additions ? undefined : 'Nothing new to import'}
+          tone="primary"
+        />
       ) : null}
+      {!additions && !duplicates && (
+        <Notice message="None of this file's rows can be imported." tone="warning" />
+      )}
       <Column gap="screen" style={[styles.sections, isWide && styles.wideSections]}>
         <Column fill={isWide} gap="screen">
           <SkippedRows report={report} />

@@ -26,7 +26,7 @@ export function ImportQuestion({ job, optionName, onChooseFile }: ImportQuestion
   return (
     <ImportFrame footer={footer} ownerImport={job.ownerImport}>
       <Column gap="xs">
-        <Text aria-level={2} role="heading" variant="heading">
+        <Text aria-level={2} role="heading" variant="label">
           {prompt}
         </Text>
         <Text color="textMuted">{job.ownerImport.errorMessage}</Text>

@@ -23,6 +23,7 @@ export function useFileUpload(): FileUpload {
     onSuccess: (file) => {
       if (file) upload.mutate(file);
     },
+    onError: () => upload.reset(),
     meta: { isReadOnly: true },
   });
   // Touches on the system's file picker never reach the app, so they cannot count as activity.

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   card: { borderRadius: radii.button, marginBottom: spacing.sm, paddingVertical: spacing.md },
   name: { flex: 1 },
   failedAmount: { textDecorationLine: 'line-through' },
-  details: { justifyContent: 'space-between', minHeight: 26 },
+  details: { justifyContent: 'space-between' },
 });

@@ -9,6 +9,8 @@ import { paymentMethods } from '../paymentDisplay';
 /** What was taken after refunds, in all and by each method. */
 export function PaymentTotalsCards({ totals }: { totals: PaymentTotals }) {
   const { formatMoney } = useFormatters();
+  if (totals.paymentCount === 0 && isZeroAmount(totals.refundedAmount)) return null;
+
   const describeAmount = (amount: string, name: string) =>
     isZeroAmount(amount) ? '' : `${formatMoney(amount)} in ${name}`;
   const inclusions = formatNameList(

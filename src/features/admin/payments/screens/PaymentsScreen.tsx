@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AdminScreen } from '@/components/layout';
-import { useScreenSize } from '@/hooks/useScreenSize';
 import { useToday } from '@/hooks/useWallClock';
 import { exportPayments } from '@/services/api';
 
@@ -12,26 +10,19 @@ import { formatRange, getDayRange } from '../../dateRanges';
 import { PaymentList } from '../components/PaymentList';
 
 export function PaymentsScreen() {
-  const { isWide } = useScreenSize();
   const today = useToday();
   const [range, setRange] = useState(getDayRange(today));
-  const rangeControl = <DateRangeControl onChange={setRange} range={range} />;
+  const loadExport = async () => (await exportPayments({ query: range })).data;
 
-  const headerControls = (
-    <>
-      {isWide && <View style={styles.headerRange}>{rangeControl}</View>}
-      <ExportCsvButton loadExport={async () => (await exportPayments({ query: range })).data} />
-    </>
-  );
   return (
-    <AdminScreen headerControls={headerControls} scrollable={false} title="Payments">
-      {!isWide && rangeControl}
+    <AdminScreen
+      headerControls={<ExportCsvButton loadExport={loadExport} />}
+      scrollable={false}
+      title="Payments"
+    >
+      <DateRangeControl onChange={setRange} range={range} />
       {/* The key starts each range at the top of its list. */}
       <PaymentList key={formatRange(range)} range={range} />
     </AdminScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  headerRange: { flex: 2, maxWidth: 380 },
-});
