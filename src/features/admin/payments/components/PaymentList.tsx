@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, ErrorNotice, IllustratedMessage, QueryFallback, Skeleton, Text } from '@/components/common';
 import { spacing } from '@/constants';
 import { useLocation } from '@/hooks/useLocation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { getPaymentTotalsOptions, listPayments, listPaymentsInfiniteQueryKey } from '@/services/api';
 import { formatDay } from '@/utils/dates';
@@ -15,20 +16,15 @@ import { PaymentTotalsCards } from './PaymentTotalsCards';
 import type { DateRange } from '../../dateRanges';
 import { buildListItems, type PaymentListItem } from '../paymentListItems';
 
-const PAGE_SIZE = 50;
-
 /** The totals of `range` over its payments, newest first and grouped by day. */
 export function PaymentList({ range }: { range: DateRange }) {
   const navigation = useStackNavigation();
   const { timezone } = useLocation();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const totals = useQuery(getPaymentTotalsOptions({ query: range }));
-  const payments = useInfiniteQuery({
+  const payments = usePagedQuery({
     queryKey: listPaymentsInfiniteQueryKey({ query: range }),
-    queryFn: async ({ pageParam: page, signal }) =>
-      (await listPayments({ query: { ...range, page, pageSize: PAGE_SIZE }, signal })).data,
-    initialPageParam: 1,
-    getNextPageParam: (lastPage, pages) => (lastPage.length === PAGE_SIZE ? pages.length + 1 : undefined),
+    fetchPage: (pageQuery, signal) => listPayments({ query: { ...range, ...pageQuery }, signal }),
   });
 
   async function refreshList() {
@@ -59,7 +55,7 @@ export function PaymentList({ range }: { range: DateRange }) {
   return (
     <FlashList
       contentContainerStyle={styles.content}
-      data={buildListItems(payments.data.pages.flat(), timezone)}
+      data={buildListItems(payments.data, timezone)}
       getItemType={(item) => item.type}
       keyExtractor={(item) => item.key}
       ListEmptyComponent={
