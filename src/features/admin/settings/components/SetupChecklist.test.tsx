@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+
+import { adminSession, mockApi, renderScreen } from '@/testing';
+
+import { SetupChecklist } from './SetupChecklist';
+
+beforeEach(() => {
+  mockApi
+    .onGet('/admin/setup-checklist')
+    .reply(200, {
+      hasOpeningHours: false,
+      hasRooms: true,
+      hasStaff: false,
+      hasServices: false,
+      complete: false,
+    });
+});
+
+test('a finished step is labelled as done', async () => {
+  await renderScreen(SetupChecklist, { session: adminSession });
+
+  expect(await screen.findByRole('button', { name: 'Add a room, done' })).toBeOnTheScreen();
+});
+
+test('a staff session does not request the checklist', async () => {
+  await renderScreen(SetupChecklist, { session: { kind: 'staff', token: 'staff-token', staffName: 'Dana' } });
+
+  expect(mockApi.history.get).toEqual([]);
+});
