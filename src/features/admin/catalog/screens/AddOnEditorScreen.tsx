@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { SubmitButton, TextField } from '@/components/form';
-import { AdminScreen } from '@/components/layout';
+import { TextField } from '@/components/form';
 import { DestructiveAction } from '@/components/modal';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import {
@@ -15,6 +14,7 @@ import {
 import { decimalText, integerText } from '@/utils/validation';
 
 import { PriceField } from '../components/CatalogFields';
+import { EditorScreen } from '../components/EditorScreen';
 import { FieldRow, FormCard } from '../components/FormCard';
 import { TagField } from '../components/TagField';
 import { useRecordForm } from '../hooks/useRecordForm';
@@ -48,12 +48,11 @@ export function AddOnEditorScreen({ route }: AddOnEditorScreenProps) {
   const { control, setFocus } = form;
 
   return (
-    <AdminScreen
-      footer={<SubmitButton form={form} label="Save add-on" />}
-      hasUnsavedChanges={form.hasUnsavedChanges}
+    <EditorScreen
+      form={form}
+      submitLabel="Save add-on"
       subtitle={`For ${service.name}`}
       title={addOn ? 'Edit add-on' : 'New add-on'}
-      width="form"
     >
       <FormCard>
         <TextField control={control} label="Name" name="name" onNext={() => setFocus('price')} />
@@ -91,6 +90,6 @@ export function AddOnEditorScreen({ route }: AddOnEditorScreenProps) {
           title={`Delete ${addOn.name}?`}
         />
       )}
-    </AdminScreen>
+    </EditorScreen>
   );
 }

@@ -16,18 +16,18 @@ export function PlanDetailsScreen({ route }: StaticScreenProps<{ planId: string 
   const navigation = useStackNavigation();
   const plansQuery = useQuery(listAdminPlansOptions());
   const plan = plansQuery.data?.find(({ id }) => id === route.params.planId);
-  if (!plan) return <MissingRecordScreen query={plansQuery} title="Plan" />;
+  if (!plan) return <MissingRecordScreen query={plansQuery} title="Membership plan" />;
 
   const openQuestionEditor = (question?: MembershipQuestion) =>
     navigation.navigate('QuestionEditor', { plan, question });
   return (
     <AdminScreen
       primaryAction={{ icon: 'add', label: 'Add question', onPress: openQuestionEditor }}
-      title={plan.name}
+      title="Membership plan"
     >
       <Panes>
         <Pane>
-          <Section title="Plan">
+          <Section title="Overview">
             <Card>
               <PlanSummary plan={plan} />
               <Divider />

@@ -2,8 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { QueryContent } from '@/components/common';
-import { MultiChoiceField, SubmitButton, TextField } from '@/components/form';
-import { AdminScreen } from '@/components/layout';
+import { MultiChoiceField, TextField } from '@/components/form';
 import { DestructiveAction } from '@/components/modal';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import {
@@ -17,6 +16,7 @@ import {
 import { decimalText, integerText } from '@/utils/validation';
 
 import { PriceField, RequiredPetFieldsField } from '../components/CatalogFields';
+import { EditorScreen } from '../components/EditorScreen';
 import { FieldRow, FormCard } from '../components/FormCard';
 import { useRecordForm } from '../hooks/useRecordForm';
 
@@ -46,12 +46,7 @@ export function PlanEditorScreen({ route }: StaticScreenProps<{ plan?: Membershi
   const { control, setFocus } = form;
 
   return (
-    <AdminScreen
-      footer={<SubmitButton form={form} label="Save plan" />}
-      hasUnsavedChanges={form.hasUnsavedChanges}
-      title={plan ? 'Edit plan' : 'New plan'}
-      width="form"
-    >
+    <EditorScreen form={form} submitLabel="Save plan" title={plan ? 'Edit plan' : 'New plan'}>
       <FormCard>
         <TextField control={control} label="Name" name="name" onNext={() => setFocus('price')} />
         <FieldRow>
@@ -100,6 +95,6 @@ export function PlanEditorScreen({ route }: StaticScreenProps<{ plan?: Membershi
           title={`Delete ${plan.name}?`}
         />
       )}
-    </AdminScreen>
+    </EditorScreen>
   );
 }

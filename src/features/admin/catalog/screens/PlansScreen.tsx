@@ -17,7 +17,7 @@ export function PlansScreen() {
       title="Memberships"
     >
       <CardGrid
-        emptyMessage="A plan covers the services you choose, for one price per pet."
+        emptyMessage="Sell a month of daycare or baths. A plan covers the services you choose, for one price per pet."
         emptyTitle="No plans yet"
         query={plansQuery}
         renderCard={(plan) => (

@@ -2,8 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { CheckboxField, ChoiceField, SubmitButton, TextField } from '@/components/form';
-import { AdminScreen } from '@/components/layout';
+import { CheckboxField, ChoiceField, TextField } from '@/components/form';
 import { DestructiveAction } from '@/components/modal';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import {
@@ -15,6 +14,7 @@ import {
   zQuestionInput,
 } from '@/services/api';
 
+import { EditorScreen } from '../components/EditorScreen';
 import { FormCard } from '../components/FormCard';
 import { QuestionOptionsField } from '../components/QuestionOptionsField';
 import { useRecordForm } from '../hooks/useRecordForm';
@@ -53,12 +53,11 @@ export function QuestionEditorScreen({ route }: QuestionEditorScreenProps) {
   const kind = useWatch({ control, name: 'kind' });
 
   return (
-    <AdminScreen
-      footer={<SubmitButton form={form} label="Save question" />}
-      hasUnsavedChanges={form.hasUnsavedChanges}
+    <EditorScreen
+      form={form}
+      submitLabel="Save question"
       subtitle={`For ${plan.name}`}
       title={question ? 'Edit question' : 'New question'}
-      width="form"
     >
       <FormCard>
         <TextField control={control} label="Question" name="prompt" />
@@ -81,6 +80,6 @@ export function QuestionEditorScreen({ route }: QuestionEditorScreenProps) {
           title="Delete this question?"
         />
       )}
-    </AdminScreen>
+    </EditorScreen>
   );
 }

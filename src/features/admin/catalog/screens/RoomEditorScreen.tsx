@@ -1,12 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { SubmitButton, TextField } from '@/components/form';
-import { AdminScreen } from '@/components/layout';
+import { TextField } from '@/components/form';
 import { DestructiveAction } from '@/components/modal';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { archiveRoom, createRoom, type Room, updateRoom, zRoomInput } from '@/services/api';
 import { integerText } from '@/utils/validation';
 
+import { EditorScreen } from '../components/EditorScreen';
 import { FormCard } from '../components/FormCard';
 import { TagField } from '../components/TagField';
 import { useRecordForm } from '../hooks/useRecordForm';
@@ -30,12 +30,7 @@ export function RoomEditorScreen({ route }: StaticScreenProps<{ room?: Room }>) 
   const { control } = form;
 
   return (
-    <AdminScreen
-      footer={<SubmitButton form={form} label="Save room" />}
-      hasUnsavedChanges={form.hasUnsavedChanges}
-      title={room ? 'Edit room' : 'New room'}
-      width="form"
-    >
+    <EditorScreen form={form} submitLabel="Save room" title={room ? 'Edit room' : 'New room'}>
       <FormCard>
         <TextField control={control} label="Name" name="name" onNext={() => form.setFocus('capacity')} />
         <TextField
@@ -65,6 +60,6 @@ export function RoomEditorScreen({ route }: StaticScreenProps<{ room?: Room }>) 
           title={`Delete ${room.name}?`}
         />
       )}
-    </AdminScreen>
+    </EditorScreen>
   );
 }

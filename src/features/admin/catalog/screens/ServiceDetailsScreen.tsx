@@ -22,7 +22,7 @@ export function ServiceDetailsScreen({ route }: StaticScreenProps<{ serviceId: s
   return (
     <AdminScreen
       primaryAction={{ icon: 'add', label: 'New add-on', onPress: openAddOnEditor }}
-      title={service.name}
+      title="Service"
     >
       {service.warnings.length > 0 && (
         <Notice
@@ -33,7 +33,7 @@ export function ServiceDetailsScreen({ route }: StaticScreenProps<{ serviceId: s
       )}
       <Panes>
         <Pane>
-          <Section title="Service">
+          <Section title="Overview">
             <Card>
               <ServiceSummary service={service} />
               <Divider />

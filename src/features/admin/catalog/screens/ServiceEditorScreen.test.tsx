@@ -25,6 +25,16 @@ test('a new service is not sent until its skill is chosen', async () => {
   expect(getSentBodies('post', SERVICES_PATH)).toEqual([]);
 });
 
+test('the footer reports an invalid field until it is corrected', async () => {
+  await renderFormWithoutSkill();
+  await pressControl('Save service');
+  await screen.findByText(/Check the fields above/);
+
+  await pressControl('Grooming', 'radio');
+
+  expect(screen.queryByText(/Check the fields above/)).toBeNull();
+});
+
 test('"No staff needed" is sent as a null skill', async () => {
   mockApi.onPost(SERVICES_PATH).reply(201, { id: 'service-1' });
   const { onNavigate } = await renderFormWithoutSkill();

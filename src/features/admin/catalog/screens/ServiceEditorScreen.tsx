@@ -1,7 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { SubmitButton, TextField } from '@/components/form';
-import { AdminScreen } from '@/components/layout';
+import { TextField } from '@/components/form';
 import { DestructiveAction } from '@/components/modal';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import {
@@ -14,6 +13,7 @@ import {
 import { decimalText, integerText, REQUIRED_MESSAGE } from '@/utils/validation';
 
 import { PriceField, RequiredPetFieldsField } from '../components/CatalogFields';
+import { EditorScreen } from '../components/EditorScreen';
 import { FieldRow, FormCard } from '../components/FormCard';
 import { TagField } from '../components/TagField';
 import { useRecordForm } from '../hooks/useRecordForm';
@@ -46,12 +46,11 @@ export function ServiceEditorScreen({ route }: StaticScreenProps<{ service?: Adm
   const { control, setFocus } = form;
 
   return (
-    <AdminScreen
-      footer={<SubmitButton form={form} label="Save service" />}
-      hasUnsavedChanges={form.hasUnsavedChanges}
+    <EditorScreen
+      form={form}
+      submitLabel="Save service"
       subtitle={service && 'Pets already checked in keep their price.'}
       title={service ? 'Edit service' : 'New service'}
-      width="form"
     >
       <FormCard>
         <TextField control={control} label="Name" name="name" onNext={() => setFocus('price')} />
@@ -91,6 +90,6 @@ export function ServiceEditorScreen({ route }: StaticScreenProps<{ service?: Adm
           title={`Delete ${service.name}?`}
         />
       )}
-    </AdminScreen>
+    </EditorScreen>
   );
 }

@@ -19,11 +19,11 @@ export function ServicesScreen() {
         label: 'Add service',
         onPress: () => navigation.navigate('ServiceEditor', {}),
       }}
-      subtitle="What owners can book, and its add-ons"
+      subtitle="What you offer, with prices and add-ons"
       title="Services"
     >
       <CardGrid
-        emptyMessage="Add what you offer, like a full groom or daycare, to start taking bookings and walk-ins."
+        emptyMessage="Add what you offer, like a full groom or daycare, to start taking bookings."
         emptyTitle="No services yet"
         query={servicesQuery}
         renderCard={(service) => (

@@ -5,15 +5,13 @@ import { adminSession, mockApi, renderScreen } from '@/testing';
 import { SetupChecklist } from './SetupChecklist';
 
 beforeEach(() => {
-  mockApi
-    .onGet('/admin/setup-checklist')
-    .reply(200, {
-      hasOpeningHours: false,
-      hasRooms: true,
-      hasStaff: false,
-      hasServices: false,
-      complete: false,
-    });
+  mockApi.onGet('/admin/setup-checklist').reply(200, {
+    hasOpeningHours: false,
+    hasRooms: true,
+    hasStaff: false,
+    hasServices: false,
+    complete: false,
+  });
 });
 
 test('a finished step is labelled as done', async () => {

@@ -22,7 +22,7 @@ export function OpeningHoursScreen() {
   return (
     <AdminScreen
       footer={unconfirmedHours && <ConfirmHoursButton openingHours={unconfirmedHours} />}
-      subtitle="New bookings and walk-ins fit inside them"
+      subtitle="When you take bookings and walk-ins"
       title="Opening hours"
       width="form"
     >

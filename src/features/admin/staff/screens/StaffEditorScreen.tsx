@@ -1,12 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { z } from 'zod';
 
-import { SubmitButton, TextField } from '@/components/form';
-import { AdminScreen } from '@/components/layout';
+import { TextField } from '@/components/form';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { createStaff, type Staff, updateStaff, zStaffInput } from '@/services/api';
 import { pinText } from '@/utils/validation';
 
+import { EditorScreen } from '../../catalog/components/EditorScreen';
 import { FormCard } from '../../catalog/components/FormCard';
 import { TagField } from '../../catalog/components/TagField';
 import { useRecordForm } from '../../catalog/hooks/useRecordForm';
@@ -29,11 +29,10 @@ export function StaffEditorScreen({ route }: StaticScreenProps<{ staff?: Staff }
   const { control } = form;
 
   return (
-    <AdminScreen
-      footer={<SubmitButton form={form} label="Save staff member" />}
-      hasUnsavedChanges={form.hasUnsavedChanges}
+    <EditorScreen
+      form={form}
+      submitLabel="Save staff member"
       title={staff ? 'Edit staff member' : 'New staff member'}
-      width="form"
     >
       <FormCard>
         <TextField
@@ -64,6 +63,6 @@ export function StaffEditorScreen({ route }: StaticScreenProps<{ staff?: Staff }
           name="skillTags"
         />
       </FormCard>
-    </AdminScreen>
+    </EditorScreen>
   );
 }
