@@ -4,7 +4,7 @@ import { useDeviceStore } from '@/stores/deviceStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { client } from './api/generated/client.gen';
-import { queryClient } from './queryClient';
+import { queryClient, waitForRefetch } from './queryClient';
 
 /** One write emits an event for each topic that it changed; those within this window share a refetch. */
 const COALESCE_WINDOW_MS = 250;
@@ -17,11 +17,16 @@ export function subscribeToChanges(): (() => void) | undefined {
   if (!baseURL || !deviceToken || !sessionToken) return undefined;
 
   let refetchTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function refetchQueries() {
+    // Invalidation cancels fetches in flight, so frequent events could keep a slow one from ever finishing.
+    await waitForRefetch();
+    refetchTimer = undefined;
+    await queryClient.invalidateQueries();
+  }
+
   function scheduleRefetch() {
-    refetchTimer ??= setTimeout(() => {
-      refetchTimer = undefined;
-      void queryClient.invalidateQueries();
-    }, COALESCE_WINDOW_MS);
+    refetchTimer ??= setTimeout(refetchQueries, COALESCE_WINDOW_MS);
   }
 
   // Socket.IO would read a path prefix in the URL as a namespace.
