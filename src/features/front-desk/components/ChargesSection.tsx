@@ -30,7 +30,7 @@ export function ChargesSection({ visit, quote }: { visit: BoardVisit; quote: Quo
         <AmountRow amount={quote.total} isTotal label="Total due" />
         {isPaymentDue ? (
           <Text color="textMuted" variant="caption">
-            The owner pays under Check out on the kiosk, cash included.
+            The owner pays at the kiosk, under Check out.
           </Text>
         ) : (
           <Button

@@ -9,6 +9,7 @@ import { useAdapters } from '@/providers/AdaptersContext';
 import { addDays, formatDate } from '@/utils/dates';
 
 import { WeekStrip } from './WeekStrip';
+import { listWeekDates } from '../weekDates';
 
 const monthFormat = new Intl.DateTimeFormat('en-US', { month: 'short', year: 'numeric', timeZone: 'UTC' });
 
@@ -45,7 +46,7 @@ export function DateSwitcher({ date, onChange, minimumDate, inline = false }: Da
           </Text>
           <Icon color="primary" name="chevron-down" size={18} />
         </Touchable>
-        {date !== today && (
+        {!listWeekDates(date, today).includes(today) && (
           <Button
             accessibilityLabel="Go to today"
             label="Today"

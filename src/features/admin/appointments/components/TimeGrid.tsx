@@ -13,7 +13,7 @@ import { TimeGridBlock } from './TimeGridBlock';
 import type { DayColumn } from '../dayColumns';
 import { getMinuteOfDay, layOutBlocks, listGridHours, MINUTE_HEIGHT } from '../gridLayout';
 
-const MIN_COLUMN_WIDTH = 180;
+const MIN_COLUMN_WIDTH = 164;
 const MIN_LANE_WIDTH = 110;
 /** How much of the time before now, or before the first appointment, is in view at first. */
 const INITIAL_LEAD_MINUTES = 60;

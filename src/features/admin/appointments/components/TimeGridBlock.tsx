@@ -4,6 +4,7 @@ import { Icon, Row, Text, Touchable } from '@/components/common';
 import { colors, spacing, textStyles, tones } from '@/constants';
 import { useScheduleFormatters } from '@/features/front-desk/hooks/useScheduleFormatters';
 import { statusBadges } from '@/features/front-desk/statusBadges';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { joinDetails } from '@/utils/text';
 
@@ -16,6 +17,7 @@ export function TimeGridBlock({ block, top }: { block: GridBlock; top: number })
   const { entry, startMinute, endMinute, laneIndex, laneCount } = block;
   const { booking } = entry;
   const navigation = useStackNavigation();
+  const { formatTime } = useFormatters();
   const { formatTimeRange } = useScheduleFormatters();
   const { fontScale } = useWindowDimensions();
   const status = statusBadges[booking.status];
@@ -28,7 +30,7 @@ export function TimeGridBlock({ block, top }: { block: GridBlock; top: number })
   );
   const detailLines = [
     entry.description,
-    formatTimeRange(entry.start, entry.end),
+    laneCount > 1 ? formatTime(entry.start) : formatTimeRange(entry.start, entry.end),
     joinDetails(!isScheduled && status.label, entry.roomName),
     booking.ownerName,
   ].filter(Boolean);
