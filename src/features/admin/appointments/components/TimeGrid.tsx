@@ -15,8 +15,6 @@ import { getMinuteOfDay, layOutBlocks, listGridHours, MINUTE_HEIGHT } from '../g
 
 const MIN_COLUMN_WIDTH = 164;
 const MIN_LANE_WIDTH = 110;
-/** How much of the time before now, or before the first appointment, is in view at first. */
-const INITIAL_LEAD_MINUTES = 60;
 
 /** A day with at least one appointment. It fills its parent and scrolls both ways. */
 export function TimeGrid({ layout, columns }: { layout: DayLayout; columns: DayColumn[] }) {
@@ -40,8 +38,9 @@ export function TimeGrid({ layout, columns }: { layout: DayLayout; columns: DayC
     if (hasScrolled.current) return;
     hasScrolled.current = true;
     const minute = isToday ? currentMinute : Math.min(...allBlocks.map(({ startMinute }) => startMinute));
+    const previousHour = Math.floor(minute / 60) - 1;
     scrollViewRef.current?.scrollTo({
-      y: Math.max(0, getOffset(minute - INITIAL_LEAD_MINUTES)),
+      y: Math.max(0, getOffset(previousHour * 60)),
       animated: false,
     });
   }
