@@ -31,6 +31,24 @@ def test_revoked_device_is_refused(admin_client, location):
     assert get_error(other_client.get("/location")) == (401, "device_unauthorized")
 
 
+def test_device_is_refused_when_revoked_after_use(admin_client, location):
+    other_device = DeviceFactory(location=location)
+    other_client = create_device_client(other_device)
+    assert other_client.get("/location").status_code == 200
+
+    admin_client.delete(f"/admin/devices/{other_device.id}")
+
+    assert get_error(other_client.get("/location")) == (401, "device_unauthorized")
+
+
+def test_used_token_is_refused_under_another_secret_key(app, device_client, monkeypatch):
+    assert device_client.get("/location").status_code == 200
+
+    monkeypatch.setitem(app.config, "SECRET_KEY", "another-secret-key-of-32-characters")
+
+    assert get_error(device_client.get("/location")) == (401, "device_unauthorized")
+
+
 def test_device_can_revoke_itself(admin_client, device):
     assert admin_client.delete(f"/admin/devices/{device.id}").status_code == 204
     assert get_error(admin_client.get("/admin/devices")) == (401, "device_unauthorized")

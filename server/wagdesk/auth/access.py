@@ -63,10 +63,11 @@ def authorize_request(scope: Scope) -> None:
     if scope is Scope.SETUP:
         tokens.verify_setup_token(bearer_token)
         return
-    g.device = tokens.get_token_device(bearer_token)
     if scope is Scope.DEVICE:
+        g.device = tokens.get_token_device(bearer_token)
         return
-    g.access_session = sessions.get_valid_session(g.device, request.headers.get(SESSION_TOKEN_HEADER, ""))
+    session_token = request.headers.get(SESSION_TOKEN_HEADER, "")
+    g.device, g.access_session = sessions.get_device_and_session(bearer_token, session_token)
     if scope not in get_session_scopes(g.device, g.access_session):
         raise ForbiddenError
     if sessions.extend_session(g.device, g.access_session):

@@ -5,10 +5,11 @@ import secrets
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import and_, bindparam, delete, update
 
 from wagdesk.auth.models import AccessSession, Device, DeviceRole, SessionKind
-from wagdesk.core.database import db
+from wagdesk.auth.tokens import DEVICE_QUERY, DeviceUnauthorizedError, get_device_id
+from wagdesk.core.database import NOW_PARAMETER, db
 from wagdesk.core.errors import UnauthorizedError
 from wagdesk.core.local_time import get_day_bounds, get_now
 from wagdesk.core.records import insert_record
@@ -17,6 +18,15 @@ from wagdesk.staff.models import ClockMethod
 # Added to the location's idle timeout. The app extends a session while someone is using the screen.
 SESSION_GRACE_PERIOD = timedelta(minutes=15)
 MIN_EXTENSION = timedelta(minutes=1)
+
+DEVICE_AND_SESSION_QUERY = DEVICE_QUERY.add_columns(AccessSession).outerjoin(
+    AccessSession,
+    and_(
+        AccessSession.token_hash == bindparam("token_hash"),
+        AccessSession.device_id == Device.id,
+        AccessSession.expires_at > NOW_PARAMETER,
+    ),
+)
 
 
 def open_session(
@@ -48,17 +58,19 @@ def open_session(
     return token
 
 
-def get_valid_session(device: Device, token: str) -> AccessSession:
-    session = db.session.scalar(
-        select(AccessSession).where(
-            AccessSession.token_hash == hash_token(token),
-            AccessSession.device_id == device.id,
-            AccessSession.expires_at > get_now(),
-        )
-    )
+def get_device_and_session(device_token: str, session_token: str) -> tuple[Device, AccessSession]:
+    parameters = {
+        "device_id": get_device_id(device_token),
+        "token_hash": hash_token(session_token),
+        "now": get_now(),
+    }
+    row = db.session.execute(DEVICE_AND_SESSION_QUERY, parameters).first()
+    if row is None:
+        raise DeviceUnauthorizedError
+    device, session = row
     if session is None or (session.staff is not None and not session.staff.active):
         raise UnauthorizedError("session_expired", "Your session has ended. Please start again.")
-    return session
+    return device, session
 
 
 def extend_session(device: Device, session: AccessSession) -> bool:

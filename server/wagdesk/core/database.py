@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, Uuid
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, Uuid, bindparam
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
@@ -26,6 +26,9 @@ ENUM_TYPE = Enum(
     length=32,
     values_callable=lambda members: [member.value for member in members],
 )
+
+# The current time in a query that is built once.
+NOW_PARAMETER = bindparam("now", type_=DateTime(timezone=True))
 
 
 class Base(DeclarativeBase):

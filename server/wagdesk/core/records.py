@@ -6,7 +6,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 from sqlalchemy.exc import IntegrityError
 
 from wagdesk.core.database import LocationRecord, Record, db
@@ -20,9 +20,19 @@ def get_record(
     model: type[LocationRecordT], location_id: UUID, record_id: UUID, *conditions: ColumnElement[bool]
 ) -> LocationRecordT:
     """Return the location's record that matches `conditions`, or raise `NotFoundError`."""
-    record = db.session.scalar(
-        select(model).where(model.id == record_id, model.location_id == location_id, *conditions)
-    )
+    return require_record(select_record(model, *conditions), location_id, record_id)
+
+
+def select_record(model: type[LocationRecordT], *conditions: ColumnElement[bool]) -> Select[LocationRecordT]:
+    """Return a query for `require_record`. Building one costs as much as running it, so hot paths keep it."""
+    is_requested = (model.id == bindparam("record_id"), model.location_id == bindparam("location_id"))
+    return select(model).where(*is_requested, *conditions)
+
+
+def require_record(
+    query: Select[LocationRecordT], location_id: UUID, record_id: UUID, **parameters: object
+) -> LocationRecordT:
+    record = db.session.scalar(query, {"location_id": location_id, "record_id": record_id, **parameters})
     if record is None:
         raise NotFoundError
     return record

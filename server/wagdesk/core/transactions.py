@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 
-from flask import Response, request
+from flask import Response
 from sqlalchemy.exc import OperationalError
 
 from wagdesk.core.background import run_in_background
@@ -32,9 +32,12 @@ def rollback_transaction() -> None:
 
 
 def finish_request_transaction(response: Response) -> Response:
-    """Commit a successful write request. Refused requests and GET requests change nothing."""
+    """Commit a successful request, and roll back a refused one.
+
+    A GET request commits too, because psycopg discards a connection's prepared statements on rollback.
+    """
     try:
-        if response.status_code < 400 and request.method != "GET":
+        if response.status_code < 400:
             commit_transaction()
         else:
             rollback_transaction()

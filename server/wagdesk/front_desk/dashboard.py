@@ -1,13 +1,12 @@
 """The Today board. Every live update refetches it, so its queries are built once and select only columns."""
 
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date
 from decimal import Decimal
-from typing import cast
 
-from sqlalchemy import ColumnElement, DateTime, ScalarSelect, bindparam, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, bindparam, func, select
 
-from wagdesk.core.database import LocationRecord, db
+from wagdesk.core.database import NOW_PARAMETER, LocationRecord, db
 from wagdesk.core.local_time import get_local_date, get_now
 from wagdesk.front_desk.alerts import list_open_alerts
 from wagdesk.front_desk.expected_cards import ExpectedCard, list_expected_cards
@@ -37,7 +36,6 @@ def select_count(model: type[LocationRecord], condition: ColumnElement[bool]) ->
     )
 
 
-NOW_PARAMETER = cast(datetime, bindparam("now", type_=DateTime(timezone=True)))
 CLOCK_COUNTS_QUERY = select(
     select_count(TimeEntry, TimeEntry.filter_on_duty(NOW_PARAMETER)),
     select_count(TimeEntry, TimeEntry.filter_pending_review(NOW_PARAMETER))

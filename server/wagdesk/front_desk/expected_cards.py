@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from typing import cast
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -16,7 +15,7 @@ from wagdesk.pets.models import Pet, Species
 from wagdesk.scheduling.models import Appointment, AppointmentStatus
 from wagdesk.staff.models import Staff
 
-# The columns that get_missing_fields reads, which let a result row take the place of a Pet.
+# The columns that make a result row a `PetDetails`.
 PET_DETAIL_COLUMNS = (
     Pet.breed,
     Pet.sex,
@@ -84,7 +83,7 @@ def list_expected_cards(location: Location, now: datetime) -> list[ExpectedCard]
             staff_name=row.staff_name,
             room_name=row.room_name,
             late_min=max(0, (now - row.start) // timedelta(minutes=1)),
-            has_missing_details=bool(get_missing_fields(cast(Pet, row), row.required_pet_fields, today)),
+            has_missing_details=bool(get_missing_fields(row, row.required_pet_fields, today)),
         )
         for row in db.session.execute(EXPECTED_QUERY, parameters).all()
     ]

@@ -15,8 +15,7 @@ from sqlalchemy.orm import Session, SessionTransaction, UOWTransaction
 
 from wagdesk.auth.access import Scope, get_session_scopes
 from wagdesk.auth.models import Device
-from wagdesk.auth.sessions import get_valid_session
-from wagdesk.auth.tokens import get_token_device
+from wagdesk.auth.sessions import get_device_and_session
 from wagdesk.core.database import db
 from wagdesk.core.errors import ApiError, ForbiddenError
 from wagdesk.core.fields import Text
@@ -62,8 +61,8 @@ def join_location_room(auth: Any) -> None:
 
 
 def authorize_connection(device_token: str, session_token: str) -> Device:
-    device = get_token_device(device_token)
-    if Scope.DESK not in get_session_scopes(device, get_valid_session(device, session_token)):
+    device, session = get_device_and_session(device_token, session_token)
+    if Scope.DESK not in get_session_scopes(device, session):
         raise ForbiddenError
     return device
 

@@ -7,7 +7,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, and_, bindparam, func, literal, select
+from sqlalchemy import Row, and_, bindparam, func, select
 
 from wagdesk.catalog.models import Room
 from wagdesk.core.database import db
@@ -16,17 +16,12 @@ from wagdesk.locations.models import Location
 from wagdesk.pets.models import Pet, Species
 from wagdesk.scheduling.models import Appointment, AppointmentAddOn, AppointmentSource
 from wagdesk.staff.models import Staff
-from wagdesk.visits.models import Visit, VisitStatus
+from wagdesk.visits.models import Visit
 from wagdesk.visits.quotes import quote_visits
 
 ResultRow = Row[*tuple[Any, ...]]
 
-# The status is inlined, because a prepared statement cannot match a parameter to a partial index.
-IS_OPEN_AT_LOCATION = and_(
-    Visit.location_id == bindparam("location_id"),
-    Visit.status == literal(VisitStatus.OPEN.value, literal_execute=True),
-)
-
+IS_OPEN_AT_LOCATION = and_(Visit.location_id == bindparam("location_id"), Visit.filter_open())
 OPEN_VISITS_QUERY = (
     select(
         Visit.id,

@@ -1,12 +1,16 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from werkzeug.security import generate_password_hash
 
 from wagdesk.core.database import db
 from wagdesk.core.errors import NotFoundError
 from wagdesk.core.records import insert_record
 from wagdesk.locations.models import Location
+
+LOCK_QUERY = (
+    select(Location.id).where(Location.id == bindparam("location_id")).with_for_update(key_share=True)
+)
 
 
 def list_locations() -> list[Location]:
@@ -38,7 +42,7 @@ def lock_schedule(location: Location) -> None:
     Without it, two requests read the same free slot and both book it. Take this lock before
     reading what the write depends on, and before any row lock, so that locks have one order.
     """
-    db.session.execute(select(Location.id).where(Location.id == location.id).with_for_update(key_share=True))
+    db.session.execute(LOCK_QUERY, {"location_id": location.id})
 
 
 def lock_location(location: Location) -> None:

@@ -4,24 +4,25 @@ from collections.abc import Collection, Iterable
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from wagdesk.catalog.models import MembershipPlan
 from wagdesk.core.database import db
 from wagdesk.memberships.models import Membership
 
+VALID_MEMBERSHIPS_QUERY = (
+    select(Membership)
+    .where(Membership.pet_id.in_(bindparam("pet_ids")), Membership.filter_valid_on(bindparam("day")))
+    .options(joinedload(Membership.plan, innerjoin=True).selectinload(MembershipPlan.questions))
+    .options(joinedload(Membership.pet, innerjoin=True))
+    .order_by(Membership.created_at, Membership.id)
+)
+
 
 def list_valid_memberships(pet_ids: Collection[UUID], day: date) -> list[Membership]:
     """Return the pets' memberships that are valid on `day`, oldest first, with plans and questions."""
-    query = (
-        select(Membership)
-        .where(Membership.pet_id.in_(pet_ids), Membership.filter_valid_on(day))
-        .options(joinedload(Membership.plan, innerjoin=True).selectinload(MembershipPlan.questions))
-        .options(joinedload(Membership.pet, innerjoin=True))
-        .order_by(Membership.created_at, Membership.id)
-    )
-    return list(db.session.scalars(query))
+    return list(db.session.scalars(VALID_MEMBERSHIPS_QUERY, {"pet_ids": list(pet_ids), "day": day}))
 
 
 def find_covering_membership(

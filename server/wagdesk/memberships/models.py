@@ -2,7 +2,7 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, and_, text
+from sqlalchemy import BindParameter, CheckConstraint, ColumnElement, ForeignKey, Index, and_, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wagdesk.catalog.models import MembershipPlan
@@ -45,6 +45,6 @@ class Membership(LocationRecord):
         return self.status
 
     @classmethod
-    def filter_valid_on(cls, day: date) -> ColumnElement[bool]:
+    def filter_valid_on(cls, day: date | BindParameter[date]) -> ColumnElement[bool]:
         """Match the memberships valid on `day`. It reads the dates, so a late expiry job extends nothing."""
         return and_(cls.status == MembershipStatus.ACTIVE, cls.starts_on <= day, cls.ends_on >= day)

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from wagdesk.auth import lockouts
 from wagdesk.auth.models import Device, SessionKind
@@ -26,6 +26,12 @@ from wagdesk.owners.history import OWNER_AT_KIOSK, record_owner_changes
 from wagdesk.owners.masking import mask_email, mask_name, mask_phone
 from wagdesk.owners.models import Owner, OwnerField
 from wagdesk.owners.phones import normalize_phone
+
+MATCH_QUERY = select(Owner.id, Owner.first_name, Owner.last_name).where(
+    Owner.location_id == bindparam("location_id")
+)
+PHONE_MATCH_QUERY = MATCH_QUERY.where(Owner.phone == bindparam("contact"))
+EMAIL_MATCH_QUERY = MATCH_QUERY.where(Owner.email == bindparam("contact"))
 
 
 class DuplicatePhoneError(ConflictError):
@@ -66,10 +72,9 @@ class OwnerSession:
 
 def find_owners(location: Location, phone: str | None = None, email: str | None = None) -> list[OwnerMatch]:
     """Return the owners with exactly this `phone` or, without one, this `email`."""
-    condition = Owner.phone == normalize_phone(phone, location.country) if phone else Owner.email == email
-    rows = db.session.execute(
-        select(Owner.id, Owner.first_name, Owner.last_name).where(Owner.location_id == location.id, condition)
-    )
+    query = PHONE_MATCH_QUERY if phone else EMAIL_MATCH_QUERY
+    contact = normalize_phone(phone, location.country) if phone else email
+    rows = db.session.execute(query, {"location_id": location.id, "contact": contact})
     return [
         OwnerMatch(owner_id, mask_name(first_name, last_name)) for owner_id, first_name, last_name in rows
     ]

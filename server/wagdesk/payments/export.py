@@ -10,7 +10,7 @@ from wagdesk.core.csv_export import CsvExport, build_csv_export
 from wagdesk.core.database import db
 from wagdesk.locations.models import Location
 from wagdesk.payments.models import Payment, Refund
-from wagdesk.payments.reports import Period, filter_succeeded, resolve_period
+from wagdesk.payments.reports import Period, build_period_parameters, filter_succeeded, resolve_period
 
 COLUMNS = (
     "Date",
@@ -33,15 +33,18 @@ COLUMNS = (
 
 def export_payments(location: Location, period: Period | None) -> CsvExport:
     period = resolve_period(location, period)
+    parameters = build_period_parameters(location, period)
     payments = db.session.scalars(
         select(Payment)
-        .where(filter_succeeded(Payment, location, period))
-        .options(joinedload(Payment.owner), joinedload(Payment.confirmed_by), defer(Payment.line_items))
+        .where(filter_succeeded(Payment))
+        .options(joinedload(Payment.owner), joinedload(Payment.confirmed_by), defer(Payment.line_items)),
+        parameters,
     )
     refunds = db.session.scalars(
         select(Refund)
-        .where(filter_succeeded(Refund, location, period))
-        .options(joinedload(Refund.payment).joinedload(Payment.owner))
+        .where(filter_succeeded(Refund))
+        .options(joinedload(Refund.payment).joinedload(Payment.owner)),
+        parameters,
     )
     records: list[Payment | Refund] = [*payments, *refunds]
     records.sort(key=lambda record: record.created_at)

@@ -5,7 +5,7 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, and_, bindparam, func, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from wagdesk.core.database import db
@@ -53,16 +53,30 @@ def resolve_period(location: Location, period: Period | None) -> Period:
     return period or Period(location.today, location.today)
 
 
-def filter_period(model: type[Payment | Refund], location: Location, period: Period) -> ColumnElement[bool]:
+def build_period_parameters(location: Location, period: Period) -> dict[str, object]:
+    """Return the parameters of a query that contains `filter_period`."""
     start, _ = get_day_bounds(period.start_date, location.timezone)
     _, end = get_day_bounds(period.end_date, location.timezone)
-    return and_(model.location_id == location.id, model.created_at >= start, model.created_at < end)
+    return {"location_id": location.id, "start": start, "end": end}
 
 
-def filter_succeeded(
-    model: type[Payment | Refund], location: Location, period: Period
-) -> ColumnElement[bool]:
-    return and_(filter_period(model, location, period), model.status == PaymentStatus.SUCCEEDED)
+def filter_period(model: type[Payment | Refund]) -> ColumnElement[bool]:
+    return and_(
+        model.location_id == bindparam("location_id"),
+        model.created_at >= bindparam("start"),
+        model.created_at < bindparam("end"),
+    )
+
+
+def filter_succeeded(model: type[Payment | Refund]) -> ColumnElement[bool]:
+    return and_(filter_period(model), model.status == PaymentStatus.SUCCEEDED)
+
+
+def select_succeeded_amount(model: type[Payment | Refund]) -> ScalarSelect[Decimal]:
+    return select(func.coalesce(func.sum(model.amount), 0)).where(filter_succeeded(model)).scalar_subquery()
+
+
+NET_AMOUNT_QUERY = select(select_succeeded_amount(Payment) - select_succeeded_amount(Refund))
 
 
 def get_payment(location: Location, payment_id: UUID) -> Payment:
@@ -77,7 +91,8 @@ def list_payments(
     if owner_id is not None:
         query = query.where(Payment.owner_id == owner_id)
     if period is not None or owner_id is None:
-        query = query.where(filter_period(Payment, location, resolve_period(location, period)))
+        parameters = build_period_parameters(location, resolve_period(location, period))
+        query = query.where(filter_period(Payment)).params(parameters)
     query = query.options(joinedload(Payment.owner), selectinload(Payment.refunds))
     return list_page(query.order_by(Payment.created_at.desc(), Payment.id), page, page_size)
 
@@ -95,6 +110,7 @@ def calculate_totals(location: Location, period: Period | None) -> PeriodTotals:
 
 
 def calculate_method_totals(location: Location, period: Period) -> list[MethodTotals]:
+    parameters = build_period_parameters(location, period)
     payment_rows = db.session.execute(
         select(
             Payment.method,
@@ -103,14 +119,16 @@ def calculate_method_totals(location: Location, period: Period) -> list[MethodTo
             func.sum(Payment.tax),
             func.sum(Payment.tip),
         )
-        .where(filter_succeeded(Payment, location, period))
-        .group_by(Payment.method)
+        .where(filter_succeeded(Payment))
+        .group_by(Payment.method),
+        parameters,
     )
     refund_rows = db.session.execute(
         select(Payment.method, func.sum(Refund.amount).label("amount"))
         .join_from(Refund, Payment)
-        .where(filter_succeeded(Refund, location, period))
-        .group_by(Payment.method)
+        .where(filter_succeeded(Refund))
+        .group_by(Payment.method),
+        parameters,
     )
     sums_by_method = {method: (count, amount, tax, tips) for method, count, amount, tax, tips in payment_rows}
     refunds_by_method = {row.method: row.amount for row in refund_rows}
@@ -131,10 +149,5 @@ def calculate_method_totals(location: Location, period: Period) -> list[MethodTo
 
 def calculate_net_amount(location: Location, day: date) -> Decimal:
     """Return the payments of `day`, tax and tips included, minus the refunds given that day."""
-    paid_amount, refunded_amount = (
-        select(func.coalesce(func.sum(model.amount), 0))
-        .where(filter_succeeded(model, location, Period(day, day)))
-        .scalar_subquery()
-        for model in (Payment, Refund)
-    )
-    return round_money(db.session.scalars(select(paid_amount - refunded_amount)).one(), location.currency)
+    parameters = build_period_parameters(location, Period(day, day))
+    return round_money(db.session.scalars(NET_AMOUNT_QUERY, parameters).one(), location.currency)

@@ -2,12 +2,27 @@
 
 from collections.abc import Collection
 from datetime import date
+from decimal import Decimal
+from typing import Protocol
 
 from wagdesk.core.errors import ConflictError
-from wagdesk.pets.models import Pet, PetField
+from wagdesk.pets.models import Pet, PetField, Sex
 
 
-def get_missing_fields(pet: Pet, required_fields: Collection[str], today: date) -> list[PetField]:
+class PetDetails(Protocol):
+    """The optional fields of a pet, which a Pet and a result row with these columns both have."""
+
+    breed: str | None
+    sex: Sex | None
+    birth_date: date | None
+    weight_kg: Decimal | None
+    rabies_expiry: date | None
+    vaccine_expiry: date | None
+    fixed: bool | None
+    notes: str | None
+
+
+def get_missing_fields(pet: PetDetails, required_fields: Collection[str], today: date) -> list[PetField]:
     """Return the `required_fields` that are empty or, for a vaccine, expired before `today`."""
     is_filled = {
         PetField.BREED: pet.breed is not None,

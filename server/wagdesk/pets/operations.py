@@ -3,13 +3,19 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, func, select, union
+from sqlalchemy import bindparam, exists, func, select, union
 
 from wagdesk.catalog.models import MembershipPlan, Service
 from wagdesk.core.database import db
 from wagdesk.core.errors import ConflictError, InvalidFieldsError
 from wagdesk.core.local_time import get_now
-from wagdesk.core.records import get_record, insert_record, lock_record, update_record
+from wagdesk.core.records import (
+    insert_record,
+    lock_record,
+    require_record,
+    select_record,
+    update_record,
+)
 from wagdesk.core.views import RecordView
 from wagdesk.locations.models import Location
 from wagdesk.locations.operations import lock_schedule
@@ -22,6 +28,8 @@ from wagdesk.visits.models import Visit, VisitStatus
 
 MAX_PETS_PER_OWNER = 50
 
+OWNER_PET_QUERY = select_record(Pet, Pet.owner_id == bindparam("owner_id"), ~Pet.archived)
+
 
 @dataclass(frozen=True)
 class PetView(RecordView[Pet]):
@@ -29,7 +37,7 @@ class PetView(RecordView[Pet]):
 
 
 def get_owner_pet(owner: Owner, pet_id: UUID) -> Pet:
-    return get_record(Pet, owner.location_id, pet_id, Pet.owner_id == owner.id, ~Pet.archived)
+    return require_record(OWNER_PET_QUERY, owner.location_id, pet_id, owner_id=owner.id)
 
 
 def list_pets(owner: Owner) -> list[PetView]:

@@ -82,7 +82,9 @@ def build_appointment(
     """Return an unsaved appointment. `add_ons` are in the order of `slot.add_ons`."""
     appointment = Appointment(
         location_id=location.id,
+        pet_id=pet.id,
         pet=pet,
+        service_id=service.id,
         service=service,
         source=source,
         add_ons=[

@@ -8,7 +8,7 @@ from sqlalchemy import Select, bindparam, exists, select, union_all
 from sqlalchemy.orm import InstrumentedAttribute
 
 from wagdesk.catalog.models import Room
-from wagdesk.core.database import db
+from wagdesk.core.database import NOW_PARAMETER, db
 from wagdesk.core.local_time import get_day_bounds, get_now
 from wagdesk.locations.models import Location
 from wagdesk.scheduling.day_schedule import Assignment, DaySchedule, Interval, Resource
@@ -47,6 +47,9 @@ STAFF_QUERY = (
     .where(Staff.location_id == bindparam("location_id"), ~Staff.archived, Staff.active)
     .order_by(Staff.name)
 )
+ON_DUTY_STAFF_QUERY = STAFF_QUERY.where(
+    exists().where(TimeEntry.staff_id == Staff.id, TimeEntry.filter_on_duty(NOW_PARAMETER))
+)
 ROOMS_QUERY = (
     select(Room.id, Room.name, Room.room_type, Room.capacity)
     .where(Room.location_id == bindparam("location_id"), ~Room.archived)
@@ -73,8 +76,7 @@ def list_active_staff(location: Location) -> list[Resource]:
 
 
 def list_on_duty_staff(location: Location) -> list[Resource]:
-    is_on_duty = exists().where(TimeEntry.staff_id == Staff.id, TimeEntry.filter_on_duty(get_now()))
-    rows = db.session.execute(STAFF_QUERY.where(is_on_duty), {"location_id": location.id})
+    rows = db.session.execute(ON_DUTY_STAFF_QUERY, {"location_id": location.id, "now": get_now()})
     return [Resource(*row) for row in rows]
 
 

@@ -3,7 +3,17 @@ from enum import StrEnum
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, UniqueConstraint, and_, or_, text
+from sqlalchemy import (
+    BindParameter,
+    CheckConstraint,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    and_,
+    or_,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wagdesk.core.database import LocationRecord
@@ -98,12 +108,12 @@ class TimeEntry(LocationRecord):
         return self.clock_out is None and instant - self.clock_in > MAX_SHIFT_DURATION
 
     @classmethod
-    def filter_on_duty(cls, now: datetime) -> ColumnElement[bool]:
+    def filter_on_duty(cls, now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
         """Match the entries that are open and not stale at `now`."""
         return and_(cls.clock_out.is_(None), cls.clock_in >= now - MAX_SHIFT_DURATION)
 
     @classmethod
-    def filter_pending_review(cls, now: datetime) -> ColumnElement[bool]:
+    def filter_pending_review(cls, now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
         """Match the entries that are marked for review or stale at `now`."""
         return or_(cls.needs_review, and_(cls.clock_out.is_(None), ~cls.filter_on_duty(now)))
 

@@ -20,7 +20,7 @@ from wagdesk.scheduling.reassignment import reassign_absent_staff
 from wagdesk.visits import eligibility
 from wagdesk.visits.answers import AnswerInput, build_stored_answers
 from wagdesk.visits.models import StoredAnswer, Visit
-from wagdesk.visits.queries import list_open_visits
+from wagdesk.visits.queries import list_open_pet_visits
 
 
 def check_in_appointment(owner: Owner, appointment_id: UUID, answers: Sequence[AnswerInput]) -> Visit:
@@ -61,7 +61,7 @@ def check_in_membership(owner: Owner, membership_id: UUID, answers: Sequence[Ans
 def open_appointment_visit(
     location: Location, appointment: Appointment, answers: Sequence[AnswerInput]
 ) -> Visit:
-    """Check a stored `appointment` in for its owner at any time. The caller holds the schedule lock."""
+    """Check `appointment` in at any time, storing it if it is new. The caller holds the schedule lock."""
     refuse_duplicate_visit(appointment)
     require_pet_details(appointment.pet, appointment.service.required_pet_fields, location.today)
     membership = lock_coverage(location, appointment)
@@ -70,7 +70,7 @@ def open_appointment_visit(
 
 
 def refuse_duplicate_visit(appointment: Appointment) -> None:
-    open_visits = list_open_visits(Visit.pet_id == appointment.pet_id)
+    open_visits = list_open_pet_visits(appointment.pet_id)
     if error := eligibility.find_duplicate_error(appointment, open_visits):
         raise error
 

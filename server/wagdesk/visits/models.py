@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, literal, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -88,6 +88,11 @@ class Visit(LocationRecord):
         location = self.owner.location
         interval = location.get_opening_interval(get_local_date(self.checked_in_at, location.timezone))
         return interval[1] if interval else None
+
+    @classmethod
+    def filter_open(cls) -> ColumnElement[bool]:
+        """The status is inlined, because a prepared statement cannot match a parameter to a partial index."""
+        return cls.status == literal(VisitStatus.OPEN.value, literal_execute=True)
 
 
 def estimate_ready_time(appointment: Appointment | None) -> datetime | None:

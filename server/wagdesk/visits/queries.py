@@ -1,8 +1,9 @@
 """Loading of Visits and appointments with everything that their schemas and quotes read."""
 
 from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from wagdesk.catalog.models import MAX_DURATION_MIN
@@ -13,7 +14,7 @@ from wagdesk.pets.models import Pet
 from wagdesk.scheduling.models import Appointment, AppointmentStatus
 from wagdesk.scheduling.queries import APPOINTMENT_LOAD_OPTIONS
 from wagdesk.visits.eligibility import CHECK_IN_LEAD_TIME
-from wagdesk.visits.models import Visit, VisitStatus
+from wagdesk.visits.models import Visit
 
 
 def select_visits(*conditions: ColumnElement[bool]) -> Select[Visit]:
@@ -27,14 +28,21 @@ def select_visits(*conditions: ColumnElement[bool]) -> Select[Visit]:
     )
 
 
-def list_open_visits(*conditions: ColumnElement[bool]) -> list[Visit]:
-    query = select_visits(Visit.status == VisitStatus.OPEN, *conditions)
-    return list(db.session.scalars(query.order_by(Visit.checked_in_at, Visit.id)))
+OPEN_VISITS_QUERY = select_visits(Visit.filter_open()).order_by(Visit.checked_in_at, Visit.id)
+PET_VISITS_QUERY = OPEN_VISITS_QUERY.where(Visit.pet_id == bindparam("pet_id"))
+# The location selects the index of open Visits, which does not grow with the owner's history.
+OWNER_VISITS_QUERY = OPEN_VISITS_QUERY.where(
+    Visit.location_id == bindparam("location_id"), Visit.owner_id == bindparam("owner_id")
+)
+
+
+def list_open_pet_visits(pet_id: UUID) -> list[Visit]:
+    return list(db.session.scalars(PET_VISITS_QUERY, {"pet_id": pet_id}))
 
 
 def list_owner_visits(owner: Owner) -> list[Visit]:
-    # The location selects the index of open Visits, which does not grow with the owner's history.
-    return list_open_visits(Visit.location_id == owner.location_id, Visit.owner_id == owner.id)
+    parameters = {"location_id": owner.location_id, "owner_id": owner.id}
+    return list(db.session.scalars(OWNER_VISITS_QUERY, parameters))
 
 
 def list_owner_appointments(owner: Owner) -> list[Appointment]:

@@ -7,10 +7,10 @@ from decimal import Decimal
 from uuid import UUID
 
 from wagdesk.catalog.models import AddOn, Service
-from wagdesk.catalog.operations import get_catalog_record
 from wagdesk.core.errors import NotFoundError
 from wagdesk.core.local_time import get_now
 from wagdesk.core.money import round_money
+from wagdesk.core.records import require_record, select_record
 from wagdesk.locations.models import Location
 from wagdesk.memberships.models import Membership
 from wagdesk.owners.models import Owner
@@ -30,6 +30,7 @@ UNAVAILABILITY_MESSAGES = {
     UnavailabilityReason.NO_ROOM: "We don't have a room set up for this right now.",
     UnavailabilityReason.FULLY_BOOKED: "We're fully booked for the rest of today.",
 }
+SERVICE_QUERY = select_record(Service, ~Service.archived)
 
 
 @dataclass(frozen=True)
@@ -73,7 +74,7 @@ def get_walk_in_slot(
 def load_walk_in_request(
     location: Location, service_id: UUID, add_on_ids: Sequence[UUID], pet_id: UUID
 ) -> WalkInRequest:
-    service = get_catalog_record(Service, location, service_id)
+    service = require_record(SERVICE_QUERY, location.id, service_id)
     if not add_on_ids:
         return WalkInRequest(service, [], pet_id)
     add_ons_by_id = {add_on.id: add_on for add_on in service.add_ons}

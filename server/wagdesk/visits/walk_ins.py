@@ -4,11 +4,10 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from wagdesk.core.database import db
 from wagdesk.core.local_time import format_time, get_now
-from wagdesk.core.records import insert_record
 from wagdesk.locations.models import Location
 from wagdesk.locations.operations import lock_schedule
 from wagdesk.owners.models import Owner
@@ -24,11 +23,15 @@ from wagdesk.scheduling.slot_search import iterate_starts
 from wagdesk.visits.answers import AnswerInput
 from wagdesk.visits.check_in import open_appointment_visit
 from wagdesk.visits.eligibility import AlreadyCheckedInError
-from wagdesk.visits.models import Visit, VisitStatus
+from wagdesk.visits.models import Visit
 from wagdesk.visits.walk_in_search import WalkInRequest, load_walk_in_request, require_earliest_slot
 
 # A slot that was shown can still be confirmed for this long after its start.
 CONFIRMATION_GRACE_PERIOD = timedelta(minutes=2)
+
+OPEN_SERVICE_IDS_QUERY = select(Visit.service_id).where(
+    Visit.pet_id == bindparam("pet_id"), Visit.filter_open()
+)
 
 
 def book_walk_in(
@@ -50,7 +53,7 @@ def book_walk_in(
     appointment = build_appointment(
         location, pet, request.service, request.add_ons, slot, AppointmentSource.WALK_IN
     )
-    return open_appointment_visit(location, insert_record(appointment), answers)
+    return open_appointment_visit(location, appointment, answers)
 
 
 def confirm_slot(location: Location, request: WalkInRequest, start: datetime) -> Slot:
@@ -69,5 +72,4 @@ def confirm_slot(location: Location, request: WalkInRequest, start: datetime) ->
 
 
 def list_open_service_ids(pet: Pet) -> list[UUID | None]:
-    query = select(Visit.service_id).where(Visit.pet_id == pet.id, Visit.status == VisitStatus.OPEN)
-    return list(db.session.scalars(query))
+    return list(db.session.scalars(OPEN_SERVICE_IDS_QUERY, {"pet_id": pet.id}))
