@@ -47,7 +47,7 @@ def import_table(
 
     if not dry_run:
         lock_imports(location.id)
-    plan = create_empty_plan(location.id)
+    plan = create_empty_plan(location.id, [parsed_row.owner for parsed_row in parsed_rows])
     for parsed_row in parsed_rows:
         try:
             plan.add_row(parsed_row)

@@ -5,7 +5,8 @@ import unicodedata
 from dataclasses import dataclass, field
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import Text, Uuid, any_, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from wagdesk.core.database import db
 from wagdesk.imports.drafts import OwnerDraft, ParsedRow, PetDraft
@@ -134,23 +135,32 @@ def normalize_name(name: str) -> str:
     return NAME_PUNCTUATION.sub("", unicodedata.normalize("NFKC", name).casefold())
 
 
-def create_empty_plan(location_id: UUID) -> ImportPlan:
-    """Return a plan that knows the location's stored owners and pets, and has no rows yet."""
-    owner_query = select(
-        Owner.id, Owner.first_name, Owner.last_name, Owner.phone, Owner.email, Owner.emergency_contact
-    ).where(Owner.location_id == location_id)
-    pet_query = select(Pet.owner_id, Pet.name, Pet.archived).where(Pet.location_id == location_id)
+def create_empty_plan(location_id: UUID, listed_owners: list[OwnerDraft]) -> ImportPlan:
+    """Return a plan with no rows yet, which knows the stored owners and pets that the rows can match."""
     households = {
-        owner_id: Household(owner_id, OwnerDraft(first_name, last_name, phone, email, emergency_contact))
-        for owner_id, first_name, last_name, phone, email, emergency_contact in db.session.execute(
-            owner_query
-        )
+        household.owner_id: household for household in list_stored_households(location_id, listed_owners)
     }
+    pet_query = select(Pet.owner_id, Pet.name, Pet.archived).where(
+        Pet.owner_id == any_(literal(list(households), ARRAY(Uuid)))
+    )
     pet_keys = set()
     for owner_id, name, archived in db.session.execute(pet_query):
         # An archived pet counts as present, so that a second run does not bring it back.
         pet_keys.add(build_pet_key(owner_id, name))
-        # An owner who registered between the two queries is not in `households`.
-        if not archived and owner_id in households:
+        if not archived:
             households[owner_id].stored_pet_count += 1
     return ImportPlan(list(households.values()), pet_keys)
+
+
+def list_stored_households(location_id: UUID, listed_owners: list[OwnerDraft]) -> list[Household]:
+    """Return the stored owners who share a phone number or an e-mail address with `listed_owners`."""
+    # Arrays, because IN takes one parameter for each value and a statement can have only 65,535.
+    phones = literal([owner.phone for owner in listed_owners], ARRAY(Text))
+    emails = literal([owner.email for owner in listed_owners if owner.email], ARRAY(Text))
+    query = select(
+        Owner.id, Owner.first_name, Owner.last_name, Owner.phone, Owner.email, Owner.emergency_contact
+    ).where(Owner.location_id == location_id, (Owner.phone == any_(phones)) | (Owner.email == any_(emails)))
+    return [
+        Household(owner_id, OwnerDraft(first_name, last_name, phone, email, emergency_contact))
+        for owner_id, first_name, last_name, phone, email, emergency_contact in db.session.execute(query)
+    ]
