@@ -11,7 +11,6 @@ from sqlalchemy import func, select
 from wagdesk.auth.models import Device
 from wagdesk.core.database import db
 from wagdesk.core.local_time import get_day_bounds, get_now
-from wagdesk.core.records import insert_record
 from wagdesk.locations.operations import lock_schedule
 from wagdesk.staff.identification import find_staff_by_badge, find_staff_by_pin
 from wagdesk.staff.models import ClockAction, ClockEvent, ClockMethod, RejectionReason, Staff, TimeEntry
@@ -44,12 +43,15 @@ def replay_events(device: Device, events: Sequence[QueuedEvent]) -> None:
     lock_schedule(device.location)
     unknown_pin_count = count_unknown_pins_today(device)
     find_staff = cache(partial(find_credential_holder, device.location_id))
+    records = []
     for event in filter_new_events(device.location_id, events):
         staff = find_staff(event.pin, event.badge_token)
         outcome = apply_event(staff, event, unknown_pin_count)
-        store_event(device, staff, event, outcome)
+        records.append(build_clock_event(device, staff, event, outcome))
         if outcome is RejectionReason.UNKNOWN_PIN:
             unknown_pin_count += 1
+    db.session.add_all(records)
+    db.session.flush()
 
 
 def filter_new_events(location_id: UUID, events: Sequence[QueuedEvent]) -> Iterator[QueuedEvent]:
@@ -66,21 +68,19 @@ def filter_new_events(location_id: UUID, events: Sequence[QueuedEvent]) -> Itera
             seen_event_ids.add(event.event_id)
 
 
-def store_event(
+def build_clock_event(
     device: Device, staff: Staff | None, event: QueuedEvent, outcome: TimeEntry | RejectionReason
-) -> None:
-    insert_record(
-        ClockEvent(
-            location_id=device.location_id,
-            event_id=event.event_id or uuid4(),
-            device_id=device.id,
-            staff=staff,
-            action=event.action,
-            method=event.method,
-            occurred_at=event.occurred_at,
-            time_entry=outcome if isinstance(outcome, TimeEntry) else None,
-            rejection_reason=outcome if isinstance(outcome, RejectionReason) else None,
-        )
+) -> ClockEvent:
+    return ClockEvent(
+        location_id=device.location_id,
+        event_id=event.event_id or uuid4(),
+        device_id=device.id,
+        staff=staff,
+        action=event.action,
+        method=event.method,
+        occurred_at=event.occurred_at,
+        time_entry=outcome if isinstance(outcome, TimeEntry) else None,
+        rejection_reason=outcome if isinstance(outcome, RejectionReason) else None,
     )
 
 

@@ -6,7 +6,7 @@ Callers hold `lock_schedule`, which orders clock events against each other and a
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from wagdesk.core.database import db
 from wagdesk.core.errors import ConflictError, InvalidFieldsError
@@ -19,6 +19,13 @@ from wagdesk.staff.models import (
     RejectionReason,
     Staff,
     TimeEntry,
+)
+
+STAFF_ENTRIES_QUERY = select(TimeEntry).where(TimeEntry.staff_id == bindparam("staff_id"))
+OPEN_ENTRY_QUERY = STAFF_ENTRIES_QUERY.where(TimeEntry.clock_out.is_(None))
+# Stored entries are disjoint, so the one that starts last also ends last.
+LAST_ENTRY_QUERY = STAFF_ENTRIES_QUERY.order_by(TimeEntry.clock_in.desc(), TimeEntry.clock_out.desc()).limit(
+    1
 )
 
 
@@ -55,22 +62,19 @@ def start_entry(staff: Staff, method: ClockMethod, clock_in: datetime) -> TimeEn
 
 
 def find_open_entry(staff: Staff) -> TimeEntry | None:
-    return db.session.scalar(
-        select(TimeEntry).where(TimeEntry.staff_id == staff.id, TimeEntry.clock_out.is_(None))
-    )
+    return db.session.scalar(OPEN_ENTRY_QUERY, {"staff_id": staff.id})
 
 
 def find_overlapping_entry(
     staff: Staff, clock_in: datetime, clock_out: datetime | None, ignored_entry_id: UUID | None = None
 ) -> TimeEntry | None:
     """Return an entry that overlaps `[clock_in, clock_out)`. A null `clock_out` is unbounded."""
-    query = select(TimeEntry).where(TimeEntry.staff_id == staff.id)
+    query = LAST_ENTRY_QUERY
     if ignored_entry_id:
         query = query.where(TimeEntry.id != ignored_entry_id)
     if clock_out:
         query = query.where(TimeEntry.clock_in < clock_out)
-    # Stored entries are disjoint, so the one that starts last also ends last.
-    entry = db.session.scalar(query.order_by(TimeEntry.clock_in.desc(), TimeEntry.clock_out.desc()).limit(1))
+    entry = db.session.scalar(query, {"staff_id": staff.id})
     return entry if entry and (entry.clock_out is None or entry.clock_out > clock_in) else None
 
 
