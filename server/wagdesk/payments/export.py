@@ -4,11 +4,12 @@ from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
-from sqlalchemy.orm import defer, joinedload
+from sqlalchemy.orm import defer, joinedload, selectinload
 
 from wagdesk.core.csv_export import CsvExport, build_csv_export
 from wagdesk.core.database import db
 from wagdesk.locations.models import Location
+from wagdesk.owners.models import Owner
 from wagdesk.payments.models import Payment, Refund
 from wagdesk.payments.reports import Period, build_period_parameters, filter_succeeded, resolve_period
 
@@ -37,7 +38,9 @@ def export_payments(location: Location, period: Period | None) -> CsvExport:
     payments = db.session.scalars(
         select(Payment)
         .where(filter_succeeded(Payment))
-        .options(joinedload(Payment.owner), joinedload(Payment.confirmed_by), defer(Payment.line_items)),
+        # For a join, PostgreSQL scans every owner once the period has a few hundred payments.
+        .options(selectinload(Payment.owner).load_only(Owner.first_name, Owner.last_name))
+        .options(joinedload(Payment.confirmed_by), defer(Payment.line_items)),
         parameters,
     )
     refunds = db.session.scalars(

@@ -3,6 +3,8 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import bindparam
+
 from wagdesk.audit.operations import Actor, record_change
 from wagdesk.core.database import db
 from wagdesk.core.errors import ConflictError, NotFoundError
@@ -17,11 +19,16 @@ from wagdesk.visits.models import Visit, VisitStatus
 from wagdesk.visits.queries import select_visits
 from wagdesk.visits.quotes import Quote, quote_visits
 
+VISITS_BY_ID_QUERY = select_visits(
+    Visit.id.in_(bindparam("visit_ids")), Visit.owner_id == bindparam("owner_id")
+).order_by(Visit.id)
+
 
 def get_owner_visits(owner: Owner, visit_ids: Collection[UUID]) -> list[Visit]:
     """Return the owner's Visits in id order, which is their lock order, or raise `NotFoundError`."""
-    query = select_visits(Visit.id.in_(visit_ids), Visit.owner_id == owner.id)
-    visits = list(db.session.scalars(query.order_by(Visit.id)))
+    visits = list(
+        db.session.scalars(VISITS_BY_ID_QUERY, {"visit_ids": list(visit_ids), "owner_id": owner.id})
+    )
     if len(visits) != len(set(visit_ids)):
         raise NotFoundError
     return visits

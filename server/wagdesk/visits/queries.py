@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, bindparam, select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload
 
 from wagdesk.catalog.models import MAX_DURATION_MIN
 from wagdesk.core.database import db
@@ -23,7 +23,7 @@ def select_visits(*conditions: ColumnElement[bool]) -> Select[Visit]:
         .where(*conditions)
         .options(
             joinedload(Visit.pet, innerjoin=True),
-            selectinload(Visit.appointment).options(*APPOINTMENT_LOAD_OPTIONS),
+            joinedload(Visit.appointment).options(*APPOINTMENT_LOAD_OPTIONS),
         )
     )
 
