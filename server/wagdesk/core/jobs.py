@@ -53,6 +53,7 @@ def build_broker_config(redis_url: str | None) -> dict[str, Any]:
         return {"broker_url": "memory://", "task_always_eager": True}
     return {
         "broker_url": redis_url,
+        "broker_transport": "wagdesk.core.redis_transport:RedisTransport",
         "broker_use_ssl": {"ssl_cert_reqs": ssl.CERT_REQUIRED} if redis_url.startswith("rediss:") else None,
         "broker_connection_max_retries": None,
         "broker_transport_options": {
