@@ -18,10 +18,10 @@ from tests.clients import (
     create_staff_client,
 )
 from tests.factories import DeviceFactory, LocationFactory, OwnerFactory, PetFactory, StaffFactory
-from tests.support import SECRETS, RecordingMailer, parse_local_time
+from tests.support import SECRETS, RecordingMailer, delete_all_rows, parse_local_time
 from wagdesk import create_app
 from wagdesk.auth.models import DeviceRole
-from wagdesk.core.database import Base, db
+from wagdesk.core.database import db
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 settings.load_profile("seeded")
@@ -86,10 +86,7 @@ def clock():
 def database(app, clock):
     with app.app_context():
         yield db.session
-        db.session.rollback()
-        for table in reversed(Base.metadata.sorted_tables):
-            db.session.execute(table.delete())
-        db.session.commit()
+        delete_all_rows()
 
 
 @pytest.fixture

@@ -15,7 +15,7 @@ import zxingcpp
 from PIL import Image
 from sqlalchemy import event, func, select
 
-from wagdesk.core.database import db
+from wagdesk.core.database import Base, db
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 SECRETS = {"SECRET_KEY": "s" * 32, "PIN_HMAC_KEY": "p" * 32}
@@ -51,6 +51,13 @@ def get_invalid_fields(response):
 
 def count_rows(model, *conditions):
     return db.session.scalar(select(func.count()).select_from(model).where(*conditions))
+
+
+def delete_all_rows():
+    db.session.rollback()
+    for table in reversed(Base.metadata.sorted_tables):
+        db.session.execute(table.delete())
+    db.session.commit()
 
 
 def decode_qr_png(png):

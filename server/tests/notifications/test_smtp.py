@@ -134,6 +134,7 @@ def test_undeliverable_message_does_not_block_the_next(smtp_server, add_message,
 
 
 def test_refusal_is_logged_without_the_recipient(smtp_server, add_message, deliver_messages, caplog):
+    caplog.set_level("WARNING", logger="mail.log")  # aiosmtpd's own log
     smtp_server.refused_recipients = {"sam@example.com"}
     smtp_server.start()
     add_message("sam@example.com")

@@ -6,6 +6,9 @@ import secrets
 
 import segno
 
+# The capacity of a QR code, so that any code held up to the camera is "not recognized" instead of invalid.
+MAX_SCANNED_LENGTH = 7089
+
 
 def generate_qr_token() -> str:
     """Return 32 random URL-safe characters."""

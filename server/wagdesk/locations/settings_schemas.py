@@ -36,7 +36,9 @@ class LocationChangesSchema(RequestSchema):
     currency = Text(3, validate=validate_currency)
     tax_rate = DecimalString(Decimal(100))
     tips_enabled = fields.Boolean()
-    opening_hours = fields.List(fields.Nested(OpeningHoursInputSchema), validate=validate_unique_weekdays)
+    opening_hours = fields.List(
+        fields.Nested(OpeningHoursInputSchema), validate=[validate_unique_weekdays, validate.Length(max=7)]
+    )
     waiver_text = Text(10_000, multiline=True)
     idle_timeout_sec = BoundedInteger(20, 3600)
     admin_pin = Digits(4, 6)

@@ -3,11 +3,9 @@ from typing import Any
 from marshmallow import ValidationError, fields, validates_schema
 
 from wagdesk.core.fields import Digits, Email, Text
+from wagdesk.core.qr_codes import MAX_SCANNED_LENGTH
 from wagdesk.core.schemas import RequestSchema, ResponseSchema
 from wagdesk.owners.models import OwnerField
-
-# The capacity of a QR code: any code held up to the camera is answered with `pass_not_recognized`.
-MAX_SCANNED_LENGTH = 7089
 
 
 def validate_waiver(accepted: bool) -> None:

@@ -13,6 +13,7 @@ from wagdesk.core.local_time import get_day_bounds
 from wagdesk.core.money import round_money
 from wagdesk.core.records import get_record, list_page
 from wagdesk.locations.models import Location
+from wagdesk.owners.models import Owner
 from wagdesk.payments.models import Payment, PaymentMethod, PaymentStatus, Refund
 
 
@@ -89,7 +90,8 @@ def list_payments(
     """Return payments, newest first. Without `period`: all those of `owner_id`, or else today's."""
     query = select(Payment).where(Payment.location_id == location.id)
     if owner_id is not None:
-        query = query.where(Payment.owner_id == owner_id)
+        owner = get_record(Owner, location.id, owner_id)
+        query = query.where(Payment.owner_id == owner.id)
     if period is not None or owner_id is None:
         parameters = build_period_parameters(location, resolve_period(location, period))
         query = query.where(filter_period(Payment)).params(parameters)

@@ -4,7 +4,7 @@ import re
 from typing import Any
 from uuid import UUID
 
-from marshmallow import ValidationError, fields, validates_schema
+from marshmallow import ValidationError, fields, validate, validates_schema
 from sqlalchemy import ColumnElement, select
 
 from wagdesk.auth import lockouts
@@ -12,6 +12,7 @@ from wagdesk.auth.models import Device
 from wagdesk.core.database import db
 from wagdesk.core.errors import UnauthorizedError
 from wagdesk.core.fields import Digits
+from wagdesk.core.qr_codes import MAX_SCANNED_LENGTH
 from wagdesk.core.schemas import RequestSchema
 from wagdesk.staff.models import Staff
 from wagdesk.staff.pins import hash_staff_pin
@@ -22,7 +23,7 @@ BADGE_TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]{32}")
 class StaffCredentialSchema(RequestSchema):
     pin = Digits(4, 6)
     # The camera can read any QR code, so malformed text is an unknown badge and not a field error.
-    badge_token = fields.String()
+    badge_token = fields.String(validate=validate.Length(max=MAX_SCANNED_LENGTH))
 
     @validates_schema
     def validate_one_credential(self, body: dict[str, Any], **kwargs: Any) -> None:

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from wagdesk.catalog.models import MembershipQuestion, QuestionKind
 from wagdesk.core.errors import ConflictError, InvalidFieldsError
+from wagdesk.core.records import get_record
 from wagdesk.visits.models import StoredAnswer
 
 
@@ -17,10 +18,10 @@ class AnswerInput(TypedDict):
 
 
 def build_stored_answers(
-    questions: Sequence[MembershipQuestion], answers: Sequence[AnswerInput]
+    location_id: UUID, questions: Sequence[MembershipQuestion], answers: Sequence[AnswerInput]
 ) -> list[StoredAnswer]:
     """Return `answers` with their prompts in the order of `questions`, refusing invalid or missing ones."""
-    validate_answers(questions, answers)
+    validate_answers(location_id, questions, answers)
     values = {answer["question_id"]: answer["value"] for answer in answers if answer["value"] is not None}
     unanswered_ids = [
         question.id for question in questions if question.required and question.id not in values
@@ -36,12 +37,16 @@ def build_stored_answers(
     ]
 
 
-def validate_answers(questions: Sequence[MembershipQuestion], answers: Sequence[AnswerInput]) -> None:
+def validate_answers(
+    location_id: UUID, questions: Sequence[MembershipQuestion], answers: Sequence[AnswerInput]
+) -> None:
     remaining_questions = {question.id: question for question in questions}
     messages_by_field = {}
     for index, answer in enumerate(answers):
         question = remaining_questions.pop(answer["question_id"], None)
         if question is None:
+            # An id that the location does not have is not found; any other was not asked or is repeated.
+            get_record(MembershipQuestion, location_id, answer["question_id"])
             messages_by_field[f"answers.{index}.questionId"] = "Answer each of today's questions once."
         elif answer["value"] is not None and (message := find_value_error(question, answer["value"])):
             messages_by_field[f"answers.{index}.value"] = message

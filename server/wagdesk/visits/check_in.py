@@ -52,7 +52,7 @@ def check_in_membership(owner: Owner, membership_id: UUID, answers: Sequence[Ans
     lock_active_membership(membership)
     plan = membership.plan
     require_pet_details(pet, plan.required_pet_fields, owner.location.today)
-    visit = build_visit(pet, membership, build_stored_answers(plan.questions, answers))
+    visit = build_visit(pet, membership, build_stored_answers(owner.location_id, plan.questions, answers))
     duplicate_error = eligibility.AlreadyCheckedInError(pet, plan.name)
     with translate_constraint_errors({"uq_visits_open_membership": duplicate_error}):
         return insert_record(visit)
@@ -65,7 +65,8 @@ def open_appointment_visit(
     refuse_duplicate_visit(appointment)
     require_pet_details(appointment.pet, appointment.service.required_pet_fields, location.today)
     membership = lock_coverage(location, appointment)
-    stored_answers = build_stored_answers(membership.plan.questions if membership else [], answers)
+    questions = membership.plan.questions if membership else []
+    stored_answers = build_stored_answers(location.id, questions, answers)
     return insert_appointment_visit(appointment, membership, stored_answers)
 
 

@@ -20,7 +20,7 @@ class AnswerValue(fields.Field[Any]):
     TEXT_FIELD = Text(MAX_ANSWER_LENGTH, multiline=True, allow_none=True)
 
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(metadata={"type": ["boolean", "string"]}, **kwargs)
+        super().__init__(metadata={"type": ["boolean", "string"], "maxLength": MAX_ANSWER_LENGTH}, **kwargs)
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:
         return value if isinstance(value, bool) else self.TEXT_FIELD.deserialize(value)
