@@ -20,7 +20,9 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
   },
   projects: [
-    { name: 'tests', testMatch: '*.spec.ts' },
+    // This one runs first, while the database holds nothing but the administrator.
+    { name: 'empty-database', testMatch: 'empty-database.spec.ts' },
+    { name: 'tests', testIgnore: 'empty-database.spec.ts', dependencies: ['empty-database'] },
     { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 30 * 60_000, workers: 1 },
   ],
   webServer: [

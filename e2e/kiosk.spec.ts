@@ -7,6 +7,7 @@ import {
   getButton,
   getInput,
   getText,
+  longPressLogo,
   openAdmin,
   openDevice,
   OWNER_PHONE,
@@ -89,4 +90,15 @@ test('a long press on the logo and the admin PIN open Admin', async ({ page, sal
 
   await expect(getButton(page, 'Back to kiosk')).toBeVisible();
   await checkScreen(page, 'admin-menu', { maxWidth: 820 });
+});
+
+test('a wrong admin PIN shows the tries left', async ({ page, salon }) => {
+  await openDevice(page, salon);
+  await longPressLogo(page);
+  await pressDigits(page, '0000');
+
+  await pressButton(page, 'Open Admin');
+
+  await expect(page.getByRole('alert')).toHaveText("That PIN didn't match. 4 tries left.");
+  await checkScreen(page, 'admin-unlock');
 });

@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
 
 import { MAIL_LOG_PATH } from './environment';
-import { ADMIN_PIN, OWNER_PHONE, type Salon } from './salon';
+import { ADMIN_PIN, ADMINISTRATOR, OWNER_PHONE, type Salon } from './salon';
 
 /** Opens the app on a new device that is already bound to the salon. */
 export async function openDevice(page: Page, salon: Salon, role: 'kiosk' | 'desk' = 'kiosk') {
@@ -56,6 +56,13 @@ export async function selectOption(page: Page, label: string, searchText: string
   await page.getByRole('dialog').getByRole('button', { name: searchText }).first().click();
 }
 
+export async function signIn(page: Page, { email, password } = ADMINISTRATOR) {
+  await page.goto('/');
+  await getInput(page, 'E-mail').fill(email);
+  await getInput(page, 'Password').fill(password);
+  await pressButton(page, 'Sign in');
+}
+
 /** Taps a Home tile, then passes Lookup and the last-4 check. */
 export async function startOwnerFlow(page: Page, tile: string, phone = OWNER_PHONE) {
   await pressButton(page, tile);
@@ -65,12 +72,16 @@ export async function startOwnerFlow(page: Page, tile: string, phone = OWNER_PHO
   await pressDigits(page, phone.slice(-4));
 }
 
-/** Opens Admin from Home, and then `section` if one is given. */
-export async function openAdmin(page: Page, section?: string) {
+export async function longPressLogo(page: Page) {
   await page.getByRole('img', { name: 'Wagdesk' }).hover();
   await page.mouse.down();
   await expect(getText(page, 'Enter the admin PIN')).toBeVisible();
   await page.mouse.up();
+}
+
+/** Opens Admin from Home, and then `section` if one is given. */
+export async function openAdmin(page: Page, section?: string) {
+  await longPressLogo(page);
   await pressDigits(page, ADMIN_PIN);
   await pressButton(page, 'Open Admin');
   if (section) await pressButton(page, new RegExp(`^${section}`));

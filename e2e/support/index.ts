@@ -3,3 +3,4 @@ export * from './environment';
 export * from './fixtures';
 export * from './salon';
 export * from './screens';
+export * from './timeZones';

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import * as api from '@/services/api/generated';
 import { type Client, createClient } from '@/services/api/generated/client';
-import { getWallClock } from '@/utils/timeZones';
 
 import { API_URL } from './environment';
+import { findMidMorningTimeZone } from './timeZones';
 
 export const ADMINISTRATOR = { email: 'manager@example.com', password: 'wagdesk-demo' };
 export const ADMIN_PIN = '2468';
@@ -21,12 +21,6 @@ function createApiClient(bearerToken?: string, sessionToken?: string): Client {
     throw new Error(`${error.config.url} failed: ${JSON.stringify(error.response?.data ?? error.message)}`);
   });
   return client;
-}
-
-/** Returns a zone where it is between 10:00 and 11:00, so that the salon is open whenever the tests run. */
-export function findMidMorningTimeZone(): string {
-  const zones = Array.from({ length: 24 }, (_, index) => `Etc/GMT${index < 12 ? '' : '+'}${index - 12}`);
-  return zones.find((zone) => getWallClock(Date.now(), zone).time.startsWith('10'))!;
 }
 
 /** One test's own location, filled through the real API. Pass `client` to any generated call as its admin. */
