@@ -19,3 +19,12 @@ export const queryClient: QueryClient = new QueryClient({
 export function waitForRefetch(): Promise<void> {
   return queryClient.refetchQueries({ type: 'active', fetchStatus: 'fetching' }, { cancelRefetch: false });
 }
+
+/** An outage fails all of a screen's queries together, so one Retry repeats them all. */
+export function refetchFailedQueries(): void {
+  // `refetchQueries` would skip those with `staleTime: 'static'`.
+  const failedQueries = queryClient
+    .getQueryCache()
+    .findAll({ type: 'active', predicate: ({ state }) => state.status === 'error' });
+  failedQueries.forEach(({ queryKey, options }) => void queryClient.prefetchQuery({ ...options, queryKey }));
+}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '@/services/api';
+import { refetchFailedQueries } from '@/services/queryClient';
 
 import { Button } from './Button';
 import { IllustratedMessage } from './IllustratedMessage';
@@ -10,7 +11,6 @@ type QueryState<Data> = {
   data: Data | undefined;
   error: unknown;
   isFetching: boolean;
-  refetch: () => unknown;
 };
 
 type QueryFallbackProps = { query: QueryState<unknown>; skeletonCount?: number };
@@ -26,7 +26,7 @@ export function QueryFallback({ query, skeletonCount }: QueryFallbackProps) {
   if (!query.error || query.isFetching) return <Skeleton cardCount={skeletonCount} />;
   return (
     <IllustratedMessage illustration="error" message={getErrorMessage(query.error)} title="That didn't load">
-      <Button icon="refresh" label="Retry" onPress={() => query.refetch()} variant="soft" />
+      <Button icon="refresh" label="Retry" onPress={refetchFailedQueries} variant="soft" />
     </IllustratedMessage>
   );
 }
