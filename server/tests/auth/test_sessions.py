@@ -59,6 +59,22 @@ def test_unused_desk_session_ends_at_local_midnight(desk_client, clock):
     assert get_error(extend_session(desk_client)) == SESSION_EXPIRED
 
 
+def test_polling_does_not_extend_a_desk_session_past_midnight(desk_client, clock):
+    clock.move_to(parse_local_time("23:59"))
+    desk_client.get("/admin/dashboard")
+    clock.shift(timedelta(minutes=1))
+
+    assert desk_client.get("/admin/dashboard").status_code == 401
+
+
+def test_write_extends_a_desk_session_past_midnight(desk_client, owner, clock):
+    clock.move_to(parse_local_time("23:59"))
+    desk_client.patch(f"/admin/owners/{owner.id}", json={"firstName": "Samantha"})
+    clock.shift(timedelta(minutes=1))
+
+    assert desk_client.get("/admin/dashboard").status_code == 200
+
+
 def test_five_wrong_admin_pins_lock_the_device(device_client):
     for _ in range(5):
         device_client.post("/admin/unlock", json={"pin": "0000"})

@@ -10,7 +10,7 @@ from flask import g, request
 
 from wagdesk.audit.operations import MANAGER, Actor
 from wagdesk.auth import sessions, tokens
-from wagdesk.auth.models import AccessSession, Device, DeviceRole, SessionKind
+from wagdesk.auth.models import AccessSession, Device, SessionKind
 from wagdesk.core.api import SESSION_TOKEN_HEADER, Blueprint
 from wagdesk.core.errors import ForbiddenError, NotFoundError
 from wagdesk.core.transactions import commit_transaction
@@ -70,6 +70,9 @@ def authorize_request(scope: Scope) -> None:
     g.device, g.access_session = sessions.get_device_and_session(bearer_token, session_token)
     if scope not in get_session_scopes(g.device, g.access_session):
         raise ForbiddenError
+    # The Today board polls, so a desk session that reads extended would never end.
+    if request.method == "GET" and sessions.is_desk_session(g.device, g.access_session.kind):
+        return
     if sessions.extend_session(g.device, g.access_session):
         commit_transaction()
 
@@ -79,7 +82,7 @@ def get_session_scopes(device: Device, session: AccessSession) -> set[Scope]:
         return {Scope.ANY_SESSION, Scope.OWNER}
     if session.kind is SessionKind.ADMIN:
         return {Scope.ANY_SESSION, Scope.ADMIN, Scope.DESK}
-    if device.role is DeviceRole.DESK:
+    if sessions.is_desk_session(device, session.kind):
         return {Scope.ANY_SESSION, Scope.STAFF, Scope.DESK}
     return {Scope.ANY_SESSION, Scope.STAFF}
 

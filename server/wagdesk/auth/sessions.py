@@ -39,7 +39,7 @@ def open_session(
 ) -> str:
     """Store a session for `device` and return its token. Only the token's hash is stored."""
     expires_at = calculate_idle_expiry(device)
-    if kind is SessionKind.STAFF and device.role is DeviceRole.DESK:
+    if is_desk_session(device, kind):
         _, end_of_day = get_day_bounds(device.location.today, device.location.timezone)
         expires_at = max(expires_at, end_of_day)
 
@@ -90,6 +90,10 @@ def close_session(session: AccessSession) -> None:
 
 def delete_expired_sessions() -> None:
     db.session.execute(delete(AccessSession).where(AccessSession.expires_at <= get_now()))
+
+
+def is_desk_session(device: Device, kind: SessionKind) -> bool:
+    return kind is SessionKind.STAFF and device.role is DeviceRole.DESK
 
 
 def calculate_idle_expiry(device: Device) -> datetime:
