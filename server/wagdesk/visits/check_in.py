@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from wagdesk.audit.operations import Actor, record_change
+from wagdesk.core.errors import ConflictError
 from wagdesk.core.local_time import get_now
 from wagdesk.core.records import get_record, insert_record, translate_constraint_errors
 from wagdesk.locations.models import Location
@@ -34,7 +35,7 @@ def check_in_appointment(owner: Owner, appointment_id: UUID, answers: Sequence[A
 
 
 def check_in_at_desk(location: Location, actor: Actor, appointment_id: UUID) -> Visit:
-    """Check one of today's appointments in, without the window, the gate or the plan's questions."""
+    """Check one of today's appointments in, without the window, the waiver, the gate or questions."""
     lock_schedule(location)
     appointment = get_record(Appointment, location.id, appointment_id)
     if error := eligibility.find_desk_error(appointment, location.today, location.timezone):
@@ -49,6 +50,7 @@ def check_in_at_desk(location: Location, actor: Actor, appointment_id: UUID) -> 
 def check_in_membership(owner: Owner, membership_id: UUID, answers: Sequence[AnswerInput]) -> Visit:
     membership = get_record(Membership, owner.location_id, membership_id)
     pet = get_owner_pet(owner, membership.pet_id)
+    require_waiver(owner)
     lock_active_membership(membership)
     plan = membership.plan
     require_pet_details(pet, plan.required_pet_fields, owner.location.today)
@@ -63,6 +65,7 @@ def open_appointment_visit(
 ) -> Visit:
     """Check `appointment` in at any time, storing it if it is new. The caller holds the schedule lock."""
     refuse_duplicate_visit(appointment)
+    require_waiver(appointment.pet.owner)
     require_pet_details(appointment.pet, appointment.service.required_pet_fields, location.today)
     membership = lock_coverage(location, appointment)
     questions = membership.plan.questions if membership else []
@@ -74,6 +77,11 @@ def refuse_duplicate_visit(appointment: Appointment) -> None:
     open_visits = list_open_pet_visits(appointment.pet_id)
     if error := eligibility.find_duplicate_error(appointment, open_visits):
         raise error
+
+
+def require_waiver(owner: Owner) -> None:
+    if owner.waiver_accepted_at is None:
+        raise ConflictError("waiver_required", "Please accept the waiver before checking in.")
 
 
 def lock_coverage(location: Location, appointment: Appointment) -> Membership | None:
