@@ -1,7 +1,7 @@
 import pytest
 
 from tests.factories import AppointmentAddOnFactory, RoomFactory, StaffFactory
-from tests.scheduling.support import create_booking, get_refusal
+from tests.scheduling.support import create_booking, format_local_time, get_refusal, post_add_on
 from tests.support import get_error, get_invalid_fields
 from wagdesk.audit.operations import list_changes
 from wagdesk.scheduling.models import AppointmentStatus
@@ -29,6 +29,28 @@ def test_absent_staff_member_stays_when_nobody_is_free(location, appointment, gr
     create_booking(location, "11:00", "12:00", staff=groomer)
     reassign_absent_staff(location, appointment)
     assert appointment.staff == absent_groomer
+
+
+def test_replacement_does_their_parallel_add_on_after_the_service(
+    owner_client, appointment, groomer, absent_groomer, teeth_brushing
+):
+    appointment.staff = absent_groomer
+    post_add_on(owner_client, appointment, teeth_brushing)
+    owner_client.post(f"/appointments/{appointment.id}/checkin")
+    [add_on] = appointment.add_ons
+    assert (appointment.staff, add_on.staff, format_local_time(add_on.start)) == (groomer, groomer, "11:20")
+
+
+def test_absent_staff_member_stays_when_the_parallel_add_on_cannot_move(
+    owner_client, location, appointment, groomer, absent_groomer, teeth_brushing
+):
+    appointment.staff = absent_groomer
+    create_booking(location, "11:20", "12:00", staff=groomer)
+    post_add_on(owner_client, appointment, teeth_brushing)
+    owner_client.post(f"/appointments/{appointment.id}/checkin")
+    [add_on] = appointment.add_ons
+    assert (appointment.staff, format_local_time(add_on.start)) == (absent_groomer, "10:20")
+    assert appointment.status is AppointmentStatus.CHECKED_IN
 
 
 def test_clocked_in_staff_member_stays(location, appointment, groomer, second_groomer):

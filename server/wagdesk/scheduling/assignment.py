@@ -32,7 +32,14 @@ def assign_slot(
     service_assignment = assign_resources(schedule, service, start)
     if isinstance(service_assignment, Conflict):
         return service_assignment
-    slot = Slot(service_assignment)
+    return assign_add_ons(schedule, service_assignment, add_ons, now)
+
+
+def assign_add_ons(
+    schedule: DaySchedule, service: Assignment, add_ons: Sequence[Requirement], now: datetime
+) -> Slot | Conflict:
+    """Assign each of `add_ons` in order. `schedule` must not contain `service`."""
+    slot = Slot(service)
     for add_on in add_ons:
         assignment = assign_add_on(schedule.add_assignments([slot.service, *slot.add_ons]), slot, add_on, now)
         if assignment is None:

@@ -1,4 +1,4 @@
-"""Changes to an appointment's staff member or room that keep its times."""
+"""Changes to an appointment's staff member or room that keep the service's time."""
 
 from dataclasses import dataclass, replace
 from uuid import UUID
@@ -7,18 +7,24 @@ from wagdesk.audit.operations import Actor, record_change
 from wagdesk.catalog.models import Room
 from wagdesk.catalog.operations import get_catalog_record
 from wagdesk.core.errors import InvalidFieldsError
-from wagdesk.core.local_time import get_local_date
+from wagdesk.core.local_time import get_local_date, get_now
 from wagdesk.locations.models import Location
 from wagdesk.locations.operations import lock_schedule
 from wagdesk.scheduling.assignment import (
     Conflict,
+    assign_add_ons,
     choose_resource_id,
     is_resource_free,
     list_matching_rooms,
     list_skilled_staff,
 )
-from wagdesk.scheduling.conversion import build_assignment, build_requirement
-from wagdesk.scheduling.day_schedule import DaySchedule
+from wagdesk.scheduling.conversion import (
+    apply_slot,
+    build_add_on_requirements,
+    build_assignment,
+    build_requirement,
+)
+from wagdesk.scheduling.day_schedule import DaySchedule, Slot
 from wagdesk.scheduling.errors import SlotConflictError, require_status
 from wagdesk.scheduling.models import Appointment, AppointmentAddOn, AppointmentStatus
 from wagdesk.scheduling.queries import get_skilled_staff, load_appointment
@@ -58,7 +64,21 @@ def reassign_absent_staff(location: Location, appointment: Appointment) -> None:
     schedule = load_schedule(location, get_local_date(appointment.start, location.timezone), on_duty_staff)
     for record in unattended_records:
         schedule = transfer_to_free_staff(schedule, record)
+    if appointment.add_ons and appointment.staff_id not in {None, *on_duty_ids}:
+        transfer_and_reschedule_add_ons(schedule, appointment)
     load_appointment(location, appointment.id)
+
+
+def transfer_and_reschedule_add_ons(schedule: DaySchedule, appointment: Appointment) -> None:
+    """Give the service to someone who is busy only with its parallel add-ons, if they all fit elsewhere."""
+    schedule = schedule.remove_assignments(lambda assignment: assignment.appointment_id == appointment.id)
+    service = build_assignment(appointment)
+    candidates = list_skilled_staff(schedule, build_requirement(appointment.service, appointment.pet_id))
+    if staff_id := choose_resource_id(schedule, candidates, service):
+        add_ons = build_add_on_requirements(appointment)
+        slot = assign_add_ons(schedule, replace(service, staff_id=staff_id), add_ons, get_now())
+        if isinstance(slot, Slot):
+            apply_slot(appointment, slot)
 
 
 def transfer_to_free_staff(
