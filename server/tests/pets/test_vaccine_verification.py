@@ -4,7 +4,9 @@ import pytest
 
 from tests.factories import PetFactory
 from tests.support import get_error
-from wagdesk.audit.operations import list_changes
+from tests.visits.support import send_during_transaction
+from wagdesk.audit.operations import MANAGER, list_changes
+from wagdesk.pets import photo_operations
 
 
 @pytest.fixture
@@ -29,6 +31,15 @@ def test_dates_that_changed_since_they_were_shown_stay_unverified(desk_client, v
 
     assert get_error(response) == (409, "vaccine_dates_changed")
     assert vaccinated_pet.vaccines_verified_at is None
+
+
+def test_date_changed_during_a_verification_is_not_verified(owner_client, location, vaccinated_pet):
+    url = f"/pets/{vaccinated_pet.id}"
+    photo_operations.verify_vaccines(location, MANAGER, vaccinated_pet.id, date(2028, 3, 1), None)
+
+    send_during_transaction(lambda: owner_client.patch(url, json={"rabiesExpiry": "2030-03-01"}))
+
+    assert (vaccinated_pet.rabies_expiry, vaccinated_pet.vaccines_verified_at) == (date(2030, 3, 1), None)
 
 
 def test_pet_without_dates_cannot_be_verified(desk_client, pet):

@@ -57,6 +57,8 @@ def create_pet(owner: Owner, details: Mapping[str, Any]) -> PetView:
 def update_pet(owner: Owner, pet_id: UUID, changes: Mapping[str, Any]) -> PetView:
     pet = get_owner_pet(owner, pet_id)
     validate_birth_date(owner.location, changes)
+    # Without the lock, a verification of the old dates could commit meanwhile and keep its mark.
+    lock_record(pet)
     verified_dates = (pet.rabies_expiry, pet.vaccine_expiry)
     update_record(pet, changes)
     if (pet.rabies_expiry, pet.vaccine_expiry) != verified_dates:
