@@ -7,6 +7,8 @@ from tests.clients import create_owner_client
 from tests.factories import PetFactory
 from tests.payments.support import build_plan_order, enter_card, post_payment
 from tests.support import count_rows, get_error
+from tests.visits.support import send_during_transaction
+from wagdesk.locations.settings import update_settings
 from wagdesk.memberships.models import Membership
 
 
@@ -63,3 +65,14 @@ def test_membership_is_paid_at_the_desk_without_a_gateway(owner_client, plan, pe
     payment = post_payment(owner_client, build_plan_order(plan, pet), cash).json
 
     assert (payment["status"], count_rows(Membership)) == ("succeeded", 1)
+
+
+def test_purchase_during_a_currency_change_is_paid_in_the_new_currency(
+    owner_client, location, plan, pet, cash
+):
+    order = build_plan_order(plan, pet)
+    update_settings(location, {"currency": "EUR"})
+
+    response = send_during_transaction(lambda: post_payment(owner_client, order, cash))
+
+    assert response.json["currency"] == "EUR"

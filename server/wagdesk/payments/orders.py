@@ -9,6 +9,7 @@ from wagdesk.catalog.models import MembershipPlan
 from wagdesk.core.database import db
 from wagdesk.core.errors import InvalidFieldsError
 from wagdesk.core.money import round_money, validate_amount
+from wagdesk.locations.operations import lock_location
 from wagdesk.memberships.purchases import validate_purchase
 from wagdesk.owners.models import Owner
 from wagdesk.payments.gateway_access import has_gateway
@@ -74,6 +75,9 @@ def load_order(owner: Owner, selection: OrderSelection) -> Order:
 
 def lock_order(owner: Owner, selection: OrderSelection) -> Order:
     """Load the order with its Visits or pets locked, so that its total holds until the transaction ends."""
+    if selection.plan_id is not None:
+        # An open Visit keeps the currency from changing; a location's first purchase has only this lock.
+        lock_location(owner.location)
     for visit in get_owner_visits(owner, selection.visit_ids):
         lock_open_visit(visit)
         if visit.appointment:
