@@ -86,6 +86,20 @@ def test_unknown_charge_fails_only_after_the_timeout(
     assert database.scalar(select(Payment.status)) == expected_status
 
 
+def test_membership_bought_during_a_payment_that_fails_covers_the_visit(
+    owner_client, visit, order, plan, pet, saved_card, cash, gateway, clock
+):
+    plan.covered_service_ids = [visit.service_id]
+    gateway.before_request = raise_timeout
+    post_payment(owner_client, order, saved_card)
+    post_payment(owner_client, build_plan_order(plan, pet), cash)
+    clock.shift(UNKNOWN_REQUEST_TIMEOUT)
+
+    reconcile_pending_payments.delay()
+
+    assert owner_client.post("/payments/quote", json={"visitIds": [visit.id]}).json["total"] == "0.00"
+
+
 def test_unreachable_gateway_never_fails_a_payment(owner_client, database, order, saved_card, gateway, clock):
     gateway.after_request = gateway.find_charge = raise_timeout
     post_payment(owner_client, order, saved_card)

@@ -13,7 +13,8 @@ from wagdesk.payments.receipts import queue_receipt
 from wagdesk.payments.saved_cards import save_card
 from wagdesk.payments.tips import update_tip_shares
 from wagdesk.visits.check_out import close_visit
-from wagdesk.visits.purchases import activate_memberships
+from wagdesk.visits.models import Visit
+from wagdesk.visits.purchases import activate_memberships, cover_released_visits
 
 logger = logging.getLogger(__name__)
 
@@ -54,6 +55,7 @@ def settle_payment(payment: Payment, result: GatewayResult) -> None:
         complete_payment(payment)
     else:
         payment.status = PaymentStatus.FAILED
+        cover_released_visits(payment.owner.location, list_claimed_visits(payment))
         payment.claims.clear()
     payment.new_card_pin_hash = None
     db.session.flush()
@@ -75,9 +77,13 @@ def complete_payment(payment: Payment) -> None:
         activate_memberships(location, payment.plan, pets, starts_on, payment.plan_period_days)
         payment.claims.clear()
     else:
-        visits = [claim.visit for claim in payment.claims if claim.visit]
-        for visit in sorted(visits, key=lambda visit: visit.id):
+        for visit in list_claimed_visits(payment):
             lock_record(visit)
             close_visit(visit)
     update_tip_shares(payment)
     queue_receipt(payment)
+
+
+def list_claimed_visits(payment: Payment) -> list[Visit]:
+    """Return the Visits in id order, which is their lock order."""
+    return sorted((claim.visit for claim in payment.claims if claim.visit), key=lambda visit: visit.id)

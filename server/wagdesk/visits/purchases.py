@@ -9,9 +9,11 @@ from sqlalchemy import exists, select
 
 from wagdesk.catalog.models import MembershipPlan
 from wagdesk.core.database import db
-from wagdesk.core.local_time import get_day_bounds
+from wagdesk.core.local_time import get_day_bounds, get_local_date
 from wagdesk.core.money import round_money
+from wagdesk.core.records import lock_record
 from wagdesk.locations.models import Location
+from wagdesk.memberships.coverage import find_covering_membership, list_valid_memberships
 from wagdesk.memberships.locking import lock_pets
 from wagdesk.memberships.models import Membership, MembershipStatus
 from wagdesk.memberships.purchases import validate_purchase
@@ -98,6 +100,20 @@ def cover_open_visits(
         if visit.id not in claimed_visit_ids:
             cover_visit(visit, memberships_by_pet_id[visit.pet_id], location.currency)
     db.session.flush()
+
+
+def cover_released_visits(location: Location, visits: Sequence[Visit]) -> None:
+    """Apply the memberships that were bought while a payment, now failed, claimed `visits` (in id order)."""
+    lock_pets([visit.pet_id for visit in visits])
+    for visit in visits:
+        lock_record(visit)
+        if visit.service_id is None or visit.membership_id is not None:
+            continue
+        check_in_day = get_local_date(visit.checked_in_at, location.timezone)
+        memberships = list_valid_memberships([visit.pet_id], check_in_day)
+        new_memberships = [other for other in memberships if other.created_at >= visit.checked_in_at]
+        if membership := find_covering_membership(new_memberships, visit.pet_id, visit.service_id):
+            cover_visit(visit, membership, location.currency)
 
 
 def cover_visit(visit: Visit, membership: Membership, currency: str) -> None:
