@@ -4,6 +4,7 @@ import pytest
 
 from tests.factories import (
     AddOnFactory,
+    LocationFactory,
     MembershipPlanFactory,
     MembershipQuestionFactory,
     RoomFactory,
@@ -23,6 +24,7 @@ REFERENCES = [
     ("addons", lambda: {"serviceId": ServiceFactory().id}),
     ("plans", lambda: {"coveredServiceIds": [ServiceFactory().id]}),
     ("questions", lambda: {"planId": MembershipPlanFactory().id}),
+    ("rooms", lambda: {"locationId": LocationFactory().id}),
 ]
 
 
@@ -141,3 +143,7 @@ def test_unknown_pet_field_is_refused(create_record):
     assert get_invalid_fields(create_record("services", requiredPetFields=["color"])) == {
         "requiredPetFields.0"
     }
+
+
+def test_room_may_name_its_own_location(create_record, location):
+    assert create_record("rooms", locationId=location.id).json["locationId"] == str(location.id)

@@ -2,7 +2,7 @@ from collections import Counter
 
 import pytest
 
-from tests.factories import AppointmentAddOnFactory, AppointmentFactory, StaffFactory
+from tests.factories import AppointmentAddOnFactory, AppointmentFactory, LocationFactory, StaffFactory
 from tests.staff.support import SUNDAY, TUESDAY, create_shift, format_local_time, get_timesheet
 from tests.support import get_error, get_invalid_fields, parse_local_time, run_concurrently
 from wagdesk.scheduling.models import AppointmentStatus
@@ -29,12 +29,25 @@ def test_new_staff_member_is_identified_by_their_pin(admin_client, device_client
 def test_record_has_the_badge_token_and_no_pin(admin_client):
     assert set(post_staff(admin_client).json) == {
         "id",
+        "locationId",
         "name",
         "badgeToken",
         "skillTags",
         "active",
         "clockedInSince",
     }
+
+
+def test_new_staff_member_may_name_their_own_location(admin_client, location):
+    assert post_staff(admin_client, locationId=location.id).json["locationId"] == str(location.id)
+
+
+def test_staff_member_cannot_be_added_to_another_location(admin_client):
+    assert post_staff(admin_client, locationId=LocationFactory().id).status_code == 404
+
+
+def test_staff_member_cannot_move_to_another_location(admin_client, staff):
+    assert patch_staff(admin_client, staff, locationId=LocationFactory().id).status_code == 404
 
 
 def test_skill_tags_are_normalized(admin_client):

@@ -95,12 +95,13 @@ class QuestionOrderSchema(RequestSchema):
 
 
 class RoomChangesSchema(RequestSchema):
+    location_id = fields.UUID()
     name = Text()
     room_type = Tag()
     capacity = BoundedInteger(1, MAX_ROOM_CAPACITY)
 
 
-class RoomInputSchema(RequestSchema):
+class RoomInputSchema(RoomChangesSchema):
     name = Text(required=True)
     room_type = Tag(required=True)
     capacity = BoundedInteger(1, MAX_ROOM_CAPACITY, required=True)
@@ -108,6 +109,7 @@ class RoomInputSchema(RequestSchema):
 
 class RoomSchema(ResponseSchema):
     id = fields.UUID()
+    location_id = fields.UUID()
     name = fields.String()
     room_type = fields.String()
     capacity = fields.Integer()

@@ -12,7 +12,7 @@ from wagdesk.core.errors import ConflictError
 from wagdesk.core.occupancy import find_capacity_overflow
 from wagdesk.core.records import insert_record, update_record
 from wagdesk.locations.models import Location
-from wagdesk.locations.operations import lock_schedule
+from wagdesk.locations.operations import lock_schedule, omit_location_id
 
 
 def list_rooms(location: Location) -> list[Room]:
@@ -20,7 +20,7 @@ def list_rooms(location: Location) -> list[Room]:
 
 
 def create_room(location: Location, details: Mapping[str, Any]) -> Room:
-    return insert_record(Room(location_id=location.id, **details))
+    return insert_record(Room(location_id=location.id, **omit_location_id(location, details)))
 
 
 def update_room(location: Location, room_id: UUID, changes: Mapping[str, Any]) -> Room:
@@ -30,7 +30,7 @@ def update_room(location: Location, room_id: UUID, changes: Mapping[str, Any]) -
         require_no_bookings(location, room.name, list_room_bookings(room))
     if changes.get("capacity", room.capacity) < room.capacity:
         require_bookings_fit(location, room, changes["capacity"])
-    return update_record(room, changes)
+    return update_record(room, omit_location_id(location, changes))
 
 
 def archive_room(location: Location, room_id: UUID) -> None:

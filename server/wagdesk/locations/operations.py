@@ -1,3 +1,5 @@
+from collections.abc import Mapping
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -22,6 +24,14 @@ def get_location(location_id: UUID) -> Location:
     if location is None:
         raise NotFoundError
     return location
+
+
+def omit_location_id(location: Location, details: Mapping[str, Any]) -> dict[str, Any]:
+    """Return `details` without its optional `location_id`. One that names another location gives 404."""
+    values = dict(details)
+    if values.pop("location_id", location.id) != location.id:
+        raise NotFoundError
+    return values
 
 
 def create_location(name: str, timezone: str, currency: str, country: str, admin_pin: str) -> Location:

@@ -17,7 +17,7 @@ from wagdesk.core.qr_codes import generate_qr_token, render_qr_data_uri
 from wagdesk.core.records import get_record, translate_constraint_errors, update_record
 from wagdesk.core.views import RecordView
 from wagdesk.locations.models import Location
-from wagdesk.locations.operations import lock_schedule
+from wagdesk.locations.operations import lock_schedule, omit_location_id
 from wagdesk.scheduling.models import Appointment, AppointmentAddOn, AppointmentStatus
 from wagdesk.staff.models import ClockMethod, Staff, TimeEntry
 from wagdesk.staff.pins import hash_staff_pin
@@ -45,8 +45,10 @@ def list_staff(location: Location) -> list[StaffView]:
     )
 
 
-def create_staff(location: Location, name: str, pin: str, skill_tags: list[str], active: bool) -> StaffView:
-    staff = Staff(location_id=location.id, name=name, skill_tags=skill_tags, active=active)
+def create_staff(location: Location, details: Mapping[str, Any]) -> StaffView:
+    values = omit_location_id(location, details)
+    pin = values.pop("pin")
+    staff = Staff(location_id=location.id, **values)
     save_with_pin(staff, pin)
     return StaffView(staff, clocked_in_since=None)
 
@@ -54,9 +56,11 @@ def create_staff(location: Location, name: str, pin: str, skill_tags: list[str],
 def update_staff(location: Location, staff_id: UUID, changes: Mapping[str, Any]) -> StaffView:
     lock_schedule(location)
     staff = get_staff(location, staff_id)
-    update_record(staff, {name: value for name, value in changes.items() if name != "pin"})
-    if "pin" in changes:
-        save_with_pin(staff, changes["pin"])
+    values = omit_location_id(location, changes)
+    pin = values.pop("pin", None)
+    update_record(staff, values)
+    if pin is not None:
+        save_with_pin(staff, pin)
         close_staff_sessions(staff, ClockMethod.PIN)
     if not staff.active:
         deactivate_staff(staff)

@@ -21,7 +21,7 @@ def list_staff() -> list[operations.StaffView]:
 @blueprint.arguments(StaffInputSchema)
 @blueprint.response(201, StaffSchema)
 def create_staff(body: dict[str, Any]) -> operations.StaffView:
-    return operations.create_staff(get_current_location(), **body)
+    return operations.create_staff(get_current_location(), body)
 
 
 @blueprint.patch("/admin/staff/<uuid:staff_id>")

@@ -6,6 +6,7 @@ from wagdesk.core.schemas import NamedRecordSchema, RequestSchema
 
 
 class StaffInputSchema(RequestSchema):
+    location_id = fields.UUID()
     name = Text(required=True)
     pin = Digits(4, 6, required=True)
     skill_tags = UniqueList(Tag(), load_default=list)
@@ -13,6 +14,7 @@ class StaffInputSchema(RequestSchema):
 
 
 class StaffChangesSchema(RequestSchema):
+    location_id = fields.UUID()
     name = Text()
     pin = Digits(4, 6)
     skill_tags = UniqueList(Tag())
@@ -20,6 +22,7 @@ class StaffChangesSchema(RequestSchema):
 
 
 class StaffSchema(NamedRecordSchema):
+    location_id = fields.UUID()
     badge_token = fields.String()
     skill_tags = fields.List(fields.String())
     active = fields.Boolean()

@@ -9,6 +9,7 @@ import { StaffDetailsScreen } from './StaffDetailsScreen';
 const BADGE_PATH = '/admin/staff/staff-1/badge';
 const staff: Staff = {
   id: 'staff-1',
+  locationId: 'location-1',
   name: 'Dana Reyes',
   badgeToken: 'token',
   skillTags: [],
