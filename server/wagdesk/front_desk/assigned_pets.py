@@ -10,10 +10,11 @@ from sqlalchemy.orm import joinedload, selectinload
 
 from wagdesk.core.database import db
 from wagdesk.core.errors import NotFoundError
-from wagdesk.core.local_time import get_day_bounds, get_now
+from wagdesk.core.local_time import get_now
 from wagdesk.core.records import get_record
 from wagdesk.locations.models import Location
 from wagdesk.pets.models import Species
+from wagdesk.scheduling.day_view import filter_by_day
 from wagdesk.scheduling.models import Appointment, AppointmentStatus
 from wagdesk.staff.models import Staff
 from wagdesk.visits.models import Visit, VisitStatus
@@ -72,7 +73,6 @@ def get_assigned_visit(staff: Staff, visit_id: UUID) -> Visit:
 
 def list_current_appointments(location: Location) -> list[tuple[Appointment, Visit | None]]:
     """Return today's scheduled appointments, and those of any day that have an open Visit."""
-    day_start, day_end = get_day_bounds(location.today, location.timezone)
     query = (
         select(Appointment, Visit)
         .outerjoin(Visit, Visit.appointment_id == Appointment.id)
@@ -81,10 +81,7 @@ def list_current_appointments(location: Location) -> list[tuple[Appointment, Vis
         )
     )
     scheduled_query = query.where(
-        Appointment.location_id == location.id,
-        Appointment.start >= day_start,
-        Appointment.start < day_end,
-        Appointment.status == AppointmentStatus.SCHEDULED,
+        filter_by_day(location, location.today), Appointment.status == AppointmentStatus.SCHEDULED
     )
     checked_in_query = query.where(Visit.location_id == location.id, Visit.status == VisitStatus.OPEN)
     return [*db.session.execute(checked_in_query), *db.session.execute(scheduled_query)]

@@ -19,7 +19,7 @@ from wagdesk.pets.operations import PetView, build_pet_view
 from wagdesk.pets.photo_models import PetPhoto
 from wagdesk.pets.photo_operations import list_photos
 from wagdesk.scheduling.models import Appointment
-from wagdesk.scheduling.queries import APPOINTMENT_LOAD_OPTIONS
+from wagdesk.scheduling.queries import load_appointment
 from wagdesk.visits.models import Visit, VisitStatus
 from wagdesk.visits.queries import select_visits
 from wagdesk.visits.quotes import Quote, quote_visits
@@ -45,13 +45,7 @@ class CardDetails:
 
 
 def get_appointment_details(location: Location, appointment_id: UUID) -> CardDetails:
-    appointment = db.session.scalar(
-        select(Appointment)
-        .where(Appointment.id == appointment_id, Appointment.location_id == location.id)
-        .options(*APPOINTMENT_LOAD_OPTIONS)
-    )
-    if appointment is None:
-        raise NotFoundError
+    appointment = load_appointment(location, appointment_id)
     visit = db.session.scalar(select(Visit).where(Visit.appointment_id == appointment.id))
     return build_card_details(location, appointment.pet, appointment, visit)
 

@@ -72,7 +72,7 @@ def get_room_name(location_id: UUID) -> str:
 
 
 def publish_change(change: Change) -> None:
-    """Emit `change` once, after the commit. A bulk statement causes no flush, so it calls this directly."""
+    """Emit `change` once, after the commit."""
     if PENDING_CHANGES_KEY not in db.session.info:
         db.session.info[PENDING_CHANGES_KEY] = set()
         run_after_commit(partial(emit_changes, db.session.info[PENDING_CHANGES_KEY]))

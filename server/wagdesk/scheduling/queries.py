@@ -6,10 +6,10 @@ from sqlalchemy.orm import joinedload, selectinload
 from wagdesk.catalog.models import Service
 from wagdesk.core.database import db
 from wagdesk.core.errors import InvalidFieldsError, NotFoundError
-from wagdesk.core.records import get_record
 from wagdesk.locations.models import Location
 from wagdesk.scheduling.models import Appointment, AppointmentAddOn
 from wagdesk.staff.models import Staff
+from wagdesk.staff.operations import get_staff
 
 # Loads everything that AppointmentSchema dumps.
 APPOINTMENT_LOAD_OPTIONS = (
@@ -42,7 +42,7 @@ def load_appointment(location: Location, appointment_id: UUID) -> Appointment:
 
 def get_skilled_staff(location: Location, staff_id: UUID, service: Service) -> Staff:
     """Return the location's staff member, refusing one who is inactive or lacks the skill of `service`."""
-    staff = get_record(Staff, location.id, staff_id, ~Staff.archived)
+    staff = get_staff(location, staff_id)
     if not staff.active:
         raise InvalidFieldsError({"staffId": f"{staff.name} is no longer active."})
     if service.skill_tag not in staff.skill_tags:

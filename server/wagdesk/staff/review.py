@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from wagdesk.core.database import db
@@ -17,17 +17,6 @@ from wagdesk.staff.models import ClockEvent, Staff, TimeEntry
 from wagdesk.staff.time_entries import find_open_entry
 
 MAX_LISTED_REVIEW_ITEMS = 200
-
-
-def count_review_items(location: Location) -> int:
-    """Count the marked entries, stale entries and rejected events of every date."""
-    entry_count = select(func.count()).where(
-        TimeEntry.location_id == location.id, TimeEntry.filter_pending_review(get_now())
-    )
-    event_count = select(func.count()).where(
-        ClockEvent.location_id == location.id, ClockEvent.filter_pending_review()
-    )
-    return sum(db.session.scalars(entry_count.union_all(event_count)))
 
 
 def list_rejected_events(location: Location) -> list[ClockEvent]:
