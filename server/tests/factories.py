@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from decimal import Decimal
+from uuid import uuid4
 
 from factory import LazyAttribute, LazyFunction, SelfAttribute, Sequence, SubFactory
 from factory.alchemy import SQLAlchemyModelFactory
@@ -15,6 +16,7 @@ from wagdesk.core.local_time import get_now
 from wagdesk.locations.models import Location
 from wagdesk.memberships.models import Membership
 from wagdesk.owners.models import Owner
+from wagdesk.payments.models import Payment, PaymentMethod, PaymentPurpose, PaymentStatus, TipShare
 from wagdesk.pets.models import Pet, Species
 from wagdesk.scheduling.models import Appointment, AppointmentAddOn, AppointmentSource, AppointmentStatus
 from wagdesk.staff.models import ClockMethod, Staff, TimeEntry
@@ -229,3 +231,29 @@ class MembershipVisitFactory(VisitFactory):
 
     appointment = None
     membership = SubFactory(MembershipFactory, pet=SelfAttribute("..pet"))
+
+
+class PaymentFactory(RecordFactory):
+    class Meta:
+        model = Payment
+
+    owner = SubFactory(OwnerFactory)
+    location_id = SelfAttribute("owner.location_id")
+    idempotency_key = LazyFunction(uuid4)
+    purpose = PaymentPurpose.CHECKOUT
+    method = PaymentMethod.CARD
+    subtotal = Decimal("75.00")
+    tax = Decimal("0.00")
+    tip = Decimal("0.00")
+    amount = LazyAttribute(lambda payment: payment.subtotal + payment.tax + payment.tip)
+    currency = "USD"
+
+
+class TipShareFactory(RecordFactory):
+    class Meta:
+        model = TipShare
+
+    staff = SubFactory(StaffFactory)
+    location_id = SelfAttribute("staff.location_id")
+    payment = SubFactory(PaymentFactory, status=PaymentStatus.SUCCEEDED, tip=Decimal("15.00"))
+    amount = Decimal("15.00")

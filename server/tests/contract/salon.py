@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 from tests import factories
-from tests.front_desk.payment_factory import PaymentFactory
+from tests.factories import PaymentFactory
 from tests.imports.support import build_owner_csv
 from tests.payments.support import CARD_NUMBER
 from wagdesk.core.local_time import get_now

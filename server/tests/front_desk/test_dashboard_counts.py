@@ -2,8 +2,7 @@ from datetime import timedelta
 from decimal import Decimal
 from uuid import uuid4
 
-from tests.factories import MembershipVisitFactory, PetFactory, TimeEntryFactory, VisitFactory
-from tests.front_desk.payment_factory import PaymentFactory
+from tests.factories import MembershipVisitFactory, PaymentFactory, PetFactory, TimeEntryFactory, VisitFactory
 from tests.support import parse_local_time
 from wagdesk.core.local_time import get_now
 from wagdesk.core.records import insert_record

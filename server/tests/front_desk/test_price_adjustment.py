@@ -1,7 +1,6 @@
 import pytest
 
-from tests.factories import VisitFactory
-from tests.front_desk.payment_factory import PaymentFactory
+from tests.factories import PaymentFactory, VisitFactory
 from tests.support import get_error, get_invalid_fields
 from wagdesk.audit.operations import list_changes
 from wagdesk.payments.models import PaymentClaim, PaymentStatus

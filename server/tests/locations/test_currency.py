@@ -1,5 +1,4 @@
 from decimal import Decimal
-from uuid import uuid4
 
 import pytest
 
@@ -7,30 +6,12 @@ from tests.factories import (
     AddOnFactory,
     AppointmentAddOnFactory,
     MembershipPlanFactory,
+    PaymentFactory,
     ServiceFactory,
     VisitFactory,
 )
 from tests.support import get_error
-from wagdesk.core.records import insert_record
-from wagdesk.payments.models import Payment, PaymentMethod, PaymentPurpose, PaymentStatus
-
-
-def create_payment(owner, status):
-    insert_record(
-        Payment(
-            location_id=owner.location_id,
-            owner_id=owner.id,
-            idempotency_key=uuid4(),
-            purpose=PaymentPurpose.CHECKOUT,
-            method=PaymentMethod.CARD,
-            status=status,
-            subtotal=75,
-            tax=0,
-            tip=0,
-            amount=75,
-            currency="USD",
-        )
-    )
+from wagdesk.payments.models import PaymentStatus
 
 
 @pytest.fixture
@@ -65,13 +46,13 @@ def test_currency_that_would_alter_a_price_changes_nothing(set_currency, locatio
 
 @pytest.mark.parametrize("status", [PaymentStatus.PENDING, PaymentStatus.SUCCEEDED])
 def test_currency_is_fixed_after_a_payment(set_currency, owner, status):
-    create_payment(owner, status)
+    PaymentFactory(owner=owner, status=status)
 
     assert get_error(set_currency("EUR")) == (409, "currency_fixed")
 
 
 def test_declined_payment_does_not_fix_the_currency(set_currency, owner):
-    create_payment(owner, PaymentStatus.FAILED)
+    PaymentFactory(owner=owner, status=PaymentStatus.FAILED)
 
     assert set_currency("EUR").json["currency"] == "EUR"
 
@@ -83,12 +64,12 @@ def test_currency_is_fixed_while_a_visit_is_open(set_currency, pet):
 
 
 def test_fixed_currency_can_be_sent_unchanged(set_currency, owner):
-    create_payment(owner, PaymentStatus.SUCCEEDED)
+    PaymentFactory(owner=owner, status=PaymentStatus.SUCCEEDED)
 
     assert set_currency("USD").status_code == 200
 
 
 def test_settings_say_that_the_currency_is_fixed(admin_client, owner):
-    create_payment(owner, PaymentStatus.SUCCEEDED)
+    PaymentFactory(owner=owner, status=PaymentStatus.SUCCEEDED)
 
     assert admin_client.get("/admin/location").json["currencyFixed"] is True

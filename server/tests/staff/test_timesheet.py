@@ -4,8 +4,7 @@ from decimal import Decimal
 
 import pytest
 
-from tests.factories import StaffFactory, TimeEntryFactory
-from tests.staff.factories import TipShareFactory
+from tests.factories import StaffFactory, TimeEntryFactory, TipShareFactory
 from tests.staff.support import SUNDAY, create_shift, get_timesheet
 from tests.support import DEFAULT_DAY, get_invalid_fields, parse_local_time, record_queries
 from wagdesk.core.csv_export import BYTE_ORDER_MARK
