@@ -15,7 +15,8 @@ from wagdesk.payments.card_entries import create_card_entry
 from wagdesk.payments.gateway_access import get_gateway
 from wagdesk.payments.models import PaymentStatus
 from wagdesk.pets.photo_models import PetPhoto, PhotoKind
-from wagdesk.staff.models import ClockEvent, RejectionReason
+from wagdesk.staff.event_models import ClockEvent
+from wagdesk.staff.models import RejectionReason
 
 
 class Salon:

@@ -7,7 +7,8 @@ from tests.support import parse_local_time
 from wagdesk.core.local_time import get_now
 from wagdesk.core.records import insert_record
 from wagdesk.payments.models import PaymentStatus, Refund
-from wagdesk.staff.models import ClockEvent, RejectionReason
+from wagdesk.staff.event_models import ClockEvent
+from wagdesk.staff.models import RejectionReason
 
 
 def get_board_value(client, key):

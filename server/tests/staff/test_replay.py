@@ -15,7 +15,8 @@ from tests.staff.support import (
     replay_events,
 )
 from tests.support import count_rows, get_invalid_fields, parse_local_time, run_concurrently
-from wagdesk.staff.models import ClockEvent, TimeEntry
+from wagdesk.staff.event_models import ClockEvent
+from wagdesk.staff.models import TimeEntry
 
 pytestmark = pytest.mark.usefixtures("staff")
 

@@ -17,7 +17,8 @@ from wagdesk.payments.models import Payment, Refund
 from wagdesk.pets.models import Pet
 from wagdesk.pets.photo_models import PetPhoto
 from wagdesk.scheduling.models import Appointment, AppointmentAddOn
-from wagdesk.staff.models import ClockEvent, Staff, TimeEntry
+from wagdesk.staff.event_models import ClockEvent
+from wagdesk.staff.models import Staff, TimeEntry
 from wagdesk.visits.models import Visit
 
 

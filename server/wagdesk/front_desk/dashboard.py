@@ -14,7 +14,8 @@ from wagdesk.front_desk.models import StaffAlert
 from wagdesk.front_desk.visit_cards import VisitCard, list_visit_cards
 from wagdesk.locations.models import Location
 from wagdesk.payments.reports import calculate_net_amount
-from wagdesk.staff.models import ClockEvent, TimeEntry
+from wagdesk.staff.event_models import ClockEvent
+from wagdesk.staff.models import TimeEntry
 
 
 @dataclass(frozen=True)

@@ -17,8 +17,9 @@ from wagdesk.core.views import RecordView
 from wagdesk.locations.models import Location
 from wagdesk.locations.operations import lock_schedule
 from wagdesk.staff.durations import count_minutes
+from wagdesk.staff.event_models import ClockEvent
 from wagdesk.staff.identification import identify_staff
-from wagdesk.staff.models import MAX_ENTRY_DURATION, ClockAction, ClockEvent, ClockMethod, Staff, TimeEntry
+from wagdesk.staff.models import MAX_ENTRY_DURATION, ClockAction, ClockMethod, Staff, TimeEntry
 from wagdesk.staff.time_entries import apply_clock_action, find_open_entry, validate_clock_out
 
 

@@ -12,8 +12,9 @@ from wagdesk.auth.models import Device
 from wagdesk.core.database import db
 from wagdesk.core.local_time import get_day_bounds, get_now
 from wagdesk.locations.operations import lock_schedule
+from wagdesk.staff.event_models import ClockEvent
 from wagdesk.staff.identification import find_staff_by_badge, find_staff_by_pin
-from wagdesk.staff.models import ClockAction, ClockEvent, ClockMethod, RejectionReason, Staff, TimeEntry
+from wagdesk.staff.models import ClockAction, ClockMethod, RejectionReason, Staff, TimeEntry
 from wagdesk.staff.time_entries import ClockRefusedError, apply_clock_action
 
 MAX_EVENT_AGE = timedelta(days=14)

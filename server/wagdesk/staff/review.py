@@ -13,7 +13,8 @@ from wagdesk.core.records import get_record, update_record
 from wagdesk.locations.models import Location
 from wagdesk.locations.operations import lock_schedule
 from wagdesk.staff.corrections import correct_entry, create_entry
-from wagdesk.staff.models import ClockEvent, Staff, TimeEntry
+from wagdesk.staff.event_models import ClockEvent
+from wagdesk.staff.models import Staff, TimeEntry
 from wagdesk.staff.time_entries import find_open_entry
 
 MAX_LISTED_REVIEW_ITEMS = 200

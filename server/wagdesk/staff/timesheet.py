@@ -15,7 +15,8 @@ from wagdesk.core.local_time import get_day_bounds, get_now
 from wagdesk.core.money import round_money
 from wagdesk.locations.models import Location
 from wagdesk.payments.models import TipShare
-from wagdesk.staff.models import ClockEvent, Staff, TimeEntry
+from wagdesk.staff.event_models import ClockEvent
+from wagdesk.staff.models import Staff, TimeEntry
 from wagdesk.staff.review import MAX_LISTED_REVIEW_ITEMS, list_rejected_events
 
 MAX_RANGE_DAYS = 93
