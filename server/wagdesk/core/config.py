@@ -34,6 +34,8 @@ def load_config(overrides: Mapping[str, Any]) -> dict[str, Any]:
             "max_overflow": 1,
             "pool_timeout": POOL_TIMEOUT_SEC,
             "pool_pre_ping": True,
+            # The connection used last is the likeliest to have a request's statements prepared.
+            "pool_use_lifo": True,
             # Keeps personal data out of the messages of database errors.
             "hide_parameters": True,
         },

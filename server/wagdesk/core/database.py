@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, Uuid, bindparam
+from sqlalchemy import BindParameter, DateTime, Enum, ForeignKey, MetaData, Text, Uuid, bindparam, literal
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
@@ -63,3 +63,8 @@ class LocationRecord(Record):
 CONNECTION_ARGUMENTS = {"options": "-c timezone=UTC", "connect_timeout": 5}
 
 db = SQLAlchemy(metadata=Base.metadata, engine_options={"connect_args": CONNECTION_ARGUMENTS})
+
+
+def inline_status(status: enum.StrEnum) -> BindParameter[str]:
+    """Render `status` as a literal: a prepared statement cannot match a parameter to a partial index."""
+    return literal(status.value, literal_execute=True)

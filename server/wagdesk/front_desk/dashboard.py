@@ -37,7 +37,8 @@ def select_count(model: type[LocationRecord], condition: ColumnElement[bool]) ->
     )
 
 
-CLOCK_COUNTS_QUERY = select(
+COUNTS_QUERY = select(
+    select_count(StaffAlert, StaffAlert.dismissed_at.is_(None)),
     select_count(TimeEntry, TimeEntry.filter_on_duty(NOW_PARAMETER)),
     select_count(TimeEntry, TimeEntry.filter_pending_review(NOW_PARAMETER))
     + select_count(ClockEvent, ClockEvent.filter_pending_review()),
@@ -48,7 +49,7 @@ def build_dashboard(location: Location) -> Dashboard:
     now = get_now()
     today = get_local_date(now, location.timezone)
     parameters = {"location_id": location.id, "now": now}
-    staff_in_count, needs_review_count = db.session.execute(CLOCK_COUNTS_QUERY, parameters).one()
+    alert_count, staff_in_count, needs_review_count = db.session.execute(COUNTS_QUERY, parameters).one()
     visit_cards = list_visit_cards(location)
     return Dashboard(
         date=today,
@@ -56,7 +57,7 @@ def build_dashboard(location: Location) -> Dashboard:
         staff_in_count=staff_in_count,
         taken_today=calculate_net_amount(location, today),
         needs_review_count=needs_review_count,
-        alerts=list_open_alerts(location),
+        alerts=list_open_alerts(location) if alert_count else [],
         expected=list_expected_cards(location, now),
         here=[card for card in visit_cards if card.ready_at is None],
         ready=[card for card in visit_cards if card.ready_at is not None],

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from wagdesk.catalog.models import Room, Service
-from wagdesk.core.database import db
+from wagdesk.core.database import db, inline_status
 from wagdesk.core.local_time import get_day_bounds, get_local_date
 from wagdesk.locations.models import Location
 from wagdesk.pets.missing_details import get_missing_fields
@@ -48,7 +48,7 @@ EXPECTED_QUERY = (
         Appointment.location_id == bindparam("location_id"),
         Appointment.start >= bindparam("day_start"),
         Appointment.start < bindparam("day_end"),
-        Appointment.status == AppointmentStatus.SCHEDULED,
+        Appointment.status == inline_status(AppointmentStatus.SCHEDULED),
     )
     .order_by(Appointment.start, Pet.name, Appointment.id)
 )

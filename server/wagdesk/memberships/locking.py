@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 
 from wagdesk.core.database import db
 from wagdesk.core.errors import ConflictError
@@ -12,6 +12,14 @@ from wagdesk.core.records import lock_record
 from wagdesk.memberships.models import Membership, MembershipStatus
 from wagdesk.pets.models import Pet
 
+LOCK_PETS_QUERY = (
+    select(Pet)
+    .where(Pet.id.in_(bindparam("pet_ids")))
+    .order_by(Pet.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
 
 def lock_pets(pet_ids: Collection[UUID], *conditions: ColumnElement[bool]) -> list[Pet]:
     """Lock and reload the pets that match `conditions`, in id order so that two callers cannot deadlock.
@@ -19,14 +27,8 @@ def lock_pets(pet_ids: Collection[UUID], *conditions: ColumnElement[bool]) -> li
     Without the lock, two purchases both see a pet with no membership, and a check-in during a
     purchase stores a Visit that the new membership never covers.
     """
-    query = (
-        select(Pet)
-        .where(Pet.id.in_(pet_ids), *conditions)
-        .order_by(Pet.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return list(db.session.scalars(query))
+    query = LOCK_PETS_QUERY.where(*conditions)
+    return list(db.session.scalars(query, {"pet_ids": list(pet_ids)}))
 
 
 def lock_active_membership(membership: Membership) -> None:

@@ -8,6 +8,9 @@ from typing import Protocol
 from wagdesk.core.errors import ConflictError
 from wagdesk.pets.models import Pet, PetField, Sex
 
+ATTRIBUTE_NAMES_BY_FIELD = {field: field.name.lower() for field in PetField}
+EXPIRY_FIELDS = (PetField.RABIES_EXPIRY, PetField.VACCINE_EXPIRY)
+
 
 class PetDetails(Protocol):
     """The optional fields of a pet, which a Pet and a result row with these columns both have."""
@@ -24,17 +27,13 @@ class PetDetails(Protocol):
 
 def get_missing_fields(pet: PetDetails, required_fields: Collection[str], today: date) -> list[PetField]:
     """Return the `required_fields` that are empty or, for a vaccine, expired before `today`."""
-    is_filled = {
-        PetField.BREED: pet.breed is not None,
-        PetField.SEX: pet.sex is not None,
-        PetField.BIRTH_DATE: pet.birth_date is not None,
-        PetField.WEIGHT_KG: pet.weight_kg is not None,
-        PetField.RABIES_EXPIRY: pet.rabies_expiry is not None and pet.rabies_expiry >= today,
-        PetField.VACCINE_EXPIRY: pet.vaccine_expiry is not None and pet.vaccine_expiry >= today,
-        PetField.FIXED: pet.fixed is not None,
-        PetField.NOTES: pet.notes is not None,
-    }
-    return [field for field, filled in is_filled.items() if not filled and field in required_fields]
+    missing_fields = []
+    for field, attribute_name in ATTRIBUTE_NAMES_BY_FIELD.items():
+        if field in required_fields:
+            value = getattr(pet, attribute_name)
+            if value is None or (field in EXPIRY_FIELDS and value < today):
+                missing_fields.append(field)
+    return missing_fields
 
 
 def require_pet_details(pet: Pet, required_fields: Collection[str], today: date) -> None:

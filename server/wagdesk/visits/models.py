@@ -4,11 +4,11 @@ from enum import StrEnum
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, literal, text
+from sqlalchemy import CheckConstraint, ColumnElement, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from wagdesk.core.database import LocationRecord
+from wagdesk.core.database import LocationRecord, inline_status
 from wagdesk.core.local_time import get_local_date
 from wagdesk.memberships.models import Membership
 from wagdesk.owners.models import Owner
@@ -91,8 +91,7 @@ class Visit(LocationRecord):
 
     @classmethod
     def filter_open(cls) -> ColumnElement[bool]:
-        """The status is inlined, because a prepared statement cannot match a parameter to a partial index."""
-        return cls.status == literal(VisitStatus.OPEN.value, literal_execute=True)
+        return cls.status == inline_status(VisitStatus.OPEN)
 
 
 def estimate_ready_time(appointment: Appointment | None) -> datetime | None:
