@@ -4,7 +4,7 @@ import { Column, Row } from '@/components/common';
 import { ScreenFrame } from '@/components/layout';
 import { SheetHost } from '@/components/modal';
 import { AdminSidebar } from '@/features/admin/components/AdminSidebar';
-import { useIsManager } from '@/features/admin/hooks/useAdminSections';
+import { useIsManager } from '@/features/admin/hooks/useIsManager';
 import { IdleTimer } from '@/features/session/components/IdleTimer';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useScreenSize } from '@/hooks/useScreenSize';

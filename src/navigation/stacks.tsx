@@ -6,8 +6,11 @@ import {
 
 import { SheetHost } from '@/components/modal';
 import { colors } from '@/constants';
+import { addOnScreens } from '@/features/add-ons/screens';
 import { appointmentScreens } from '@/features/admin/appointments/screens';
 import { catalogScreens } from '@/features/admin/catalog/screens';
+import { frontDeskScreens } from '@/features/admin/front-desk/screens';
+import { DeskLockScreen } from '@/features/admin/front-desk/screens/DeskLockScreen';
 import { importScreens } from '@/features/admin/import/screens';
 import { ownerAdminScreens } from '@/features/admin/owners/screens';
 import { paymentAdminScreens } from '@/features/admin/payments/screens';
@@ -18,8 +21,6 @@ import { staffAdminScreens } from '@/features/admin/staff/screens';
 import { timesheetScreens } from '@/features/admin/timesheet/screens';
 import { checkInScreens } from '@/features/check-in/screens';
 import { checkOutScreens } from '@/features/check-out/screens';
-import { frontDeskScreens } from '@/features/front-desk/screens';
-import { DeskLockScreen } from '@/features/front-desk/screens/DeskLockScreen';
 import { HomeScreen } from '@/features/home/screens/HomeScreen';
 import { membershipScreens } from '@/features/memberships/screens';
 import { ownerScreens } from '@/features/owners/screens';
@@ -54,6 +55,7 @@ export const kioskStack = createNativeStackNavigator({
     ...ownerScreens,
     ...petScreens,
     ...checkInScreens,
+    ...addOnScreens,
     ...walkInScreens,
     ...membershipScreens,
     ...checkOutScreens,

@@ -2,3 +2,4 @@ export * from './fakeAdapters';
 export * from './fixtures';
 export * from './mockApi';
 export * from './render';
+export * from './windowWidth';

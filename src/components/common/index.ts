@@ -1,6 +1,7 @@
 export * from './AmountRow';
 export * from './Badge';
 export * from './Button';
+export * from './CallStaffButton';
 export * from './Card';
 export * from './CheckMark';
 export * from './Divider';

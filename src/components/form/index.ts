@@ -2,6 +2,8 @@ export * from './CheckboxField';
 export * from './ChoiceFields';
 export * from './DateTimeField';
 export * from './FieldFrame';
+export * from './FieldRow';
+export * from './FormCard';
 export * from './FormSheet';
 export * from './Input';
 export * from './Keypad';

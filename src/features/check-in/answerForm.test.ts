@@ -1,4 +1,4 @@
-import { healthQuestion } from '@/testing/checkInFixtures';
+import { healthQuestion } from '@/testing/fixtures';
 
 import { buildAnswerSchema, listAnswers } from './answerForm';
 

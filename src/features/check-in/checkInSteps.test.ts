@@ -1,4 +1,4 @@
-import { biscuit, daycareOption, groomOption, healthQuestion } from '@/testing/checkInFixtures';
+import { biscuit, daycareOption, groomOption, healthQuestion } from '@/testing/fixtures';
 
 import { createDraft, listCheckInSteps, listOptionsWithSameQuestions, recordAnswers } from './checkInSteps';
 

@@ -2,10 +2,16 @@ import { getApiError } from '@/services/api';
 import { configureApiClient } from '@/services/apiClient';
 import { resetSession } from '@/services/session';
 import { setIsOnline } from '@/stores/connectionStore';
-import { buildApiError, createFakeAdapters, getSentBodies, mockApi, TEST_API_URL } from '@/testing';
+import {
+  buildApiError,
+  buildPayment,
+  createFakeAdapters,
+  getSentBodies,
+  mockApi,
+  TEST_API_URL,
+} from '@/testing';
 
 import { RESEND_INTERVAL_MS, submitPayment } from './submitPayment';
-import { buildPayment } from './testFixtures';
 
 const request = { visitIds: ['visit-1'], expectedTotal: '75.00', savedCardId: 'card-1', cardPin: '1357' };
 const onPayment = () => mockApi.onPost('/payments');

@@ -3,9 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { isRefusal, recordClockEvent, type TimeEntry } from '@/services/api';
 import { getServerTime } from '@/stores/deviceStore';
 
+import { type ClockEvent, type ClockQueue, enqueueEvent } from './clockQueue';
 import type { PinOrBadge } from './credential';
-import { replayQueue } from './queue/replay';
-import { type ClockEvent, type ClockQueue, enqueueEvent } from './queue/storage';
+import { replayQueue } from './replayQueue';
 
 export type ClockAction = ClockEvent['action'];
 

@@ -19,7 +19,7 @@ import {
 import { renderApp } from '@/testing/renderApp';
 
 import { createClockEvent } from './clockEvents';
-import { enqueueEvent, useClockQueueStore } from './queue/storage';
+import { enqueueEvent, useClockQueueStore } from './clockQueue';
 
 const IDENTIFY_PATH = '/staff/identify';
 const CLOCK_PATH = '/staff/clock';

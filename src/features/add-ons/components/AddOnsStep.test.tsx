@@ -1,7 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildApiError, mockApi, pressControl, renderScreen } from '@/testing';
-import { groomAppointment, groomAssignment, nailTrimOffer } from '@/testing/checkInFixtures';
+import {
+  buildApiError,
+  groomAppointment,
+  groomAssignment,
+  mockApi,
+  nailTrimOffer,
+  pressControl,
+  renderScreen,
+} from '@/testing';
 
 import { AddOnsStep } from './AddOnsStep';
 

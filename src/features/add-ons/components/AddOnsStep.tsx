@@ -1,8 +1,7 @@
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 
-import { Button, ErrorNotice, IllustratedMessage, QueryContent } from '@/components/common';
+import { Button, CallStaffButton, ErrorNotice, IllustratedMessage, QueryContent } from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import {
   type AddOnOption,
   type Appointment,

@@ -1,10 +1,5 @@
-import {
-  buildBooking,
-  buildDayLayout,
-  buildStaffColumn,
-  getTestInstant,
-} from '@/features/front-desk/testFixtures';
 import type { AppointmentAddOn, Booking } from '@/services/api';
+import { buildBooking, buildDayLayout, buildStaffColumn, getTestInstant } from '@/testing/fixtures';
 
 import { buildDayColumns } from './dayColumns';
 

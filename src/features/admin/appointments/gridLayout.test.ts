@@ -1,4 +1,4 @@
-import { buildDayLayout, getTestInstant } from '@/features/front-desk/testFixtures';
+import { buildDayLayout, getTestInstant } from '@/testing/fixtures';
 
 import type { ScheduleEntry } from './dayColumns';
 import { layOutBlocks, listGridHours } from './gridLayout';

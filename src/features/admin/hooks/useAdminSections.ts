@@ -1,6 +1,7 @@
 import type { IconName } from '@/components/common';
 import type { Tone } from '@/constants';
-import { useSessionStore } from '@/stores/sessionStore';
+
+import { useIsManager } from './useIsManager';
 
 type SectionDefinition = { screen: string; title: string; summary: string; icon: IconName; tone: Tone };
 
@@ -59,11 +60,6 @@ const MANAGER_SECTIONS = [
 const ALL_SECTIONS = [...DESK_SECTIONS, ...MANAGER_SECTIONS];
 
 export type AdminSection = (typeof ALL_SECTIONS)[number];
-
-/** Tells the holder of the admin PIN from a staff member on a desk device. */
-export function useIsManager(): boolean {
-  return useSessionStore((state) => state.session?.kind === 'admin');
-}
 
 export function useAdminSections(): readonly AdminSection[] {
   return useIsManager() ? ALL_SECTIONS : DESK_SECTIONS;

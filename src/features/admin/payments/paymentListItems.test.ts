@@ -1,4 +1,4 @@
-import { buildPaymentDetails } from '@/testing/paymentRecords';
+import { buildPaymentDetails } from '@/testing/fixtures';
 
 import { buildListItems } from './paymentListItems';
 

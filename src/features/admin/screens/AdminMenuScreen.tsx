@@ -8,8 +8,9 @@ import { useScreenSize } from '@/hooks/useScreenSize';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
 import { LockButton } from '../components/LockButton';
-import { useAdminSections, useIsManager } from '../hooks/useAdminSections';
-import { SetupChecklist } from '../settings/components/SetupChecklist';
+import { SetupChecklist } from '../components/SetupChecklist';
+import { useAdminSections } from '../hooks/useAdminSections';
+import { useIsManager } from '../hooks/useIsManager';
 
 /** The phone's form of the sidebar. Where the sidebar is showing, Today opens instead. */
 export function AdminMenuScreen() {

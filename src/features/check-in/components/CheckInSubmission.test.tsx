@@ -2,11 +2,20 @@ import { screen } from '@testing-library/react-native';
 
 import type { CheckInOption } from '@/services/api';
 import { setIsOnline } from '@/stores/connectionStore';
-import { buildApiError, getSentBodies, mockApi, pressControl, renderScreen } from '@/testing';
-import { daycareOption, groomOption, groomVisit, miso } from '@/testing/checkInFixtures';
+import {
+  buildApiError,
+  daycareOption,
+  getSentBodies,
+  groomOption,
+  groomVisit,
+  miso,
+  mockApi,
+  pressControl,
+  renderScreen,
+} from '@/testing';
 
-import { CheckInSubmission } from './CheckInSubmission';
 import { createDraft } from '../checkInSteps';
+import { CheckInSubmission } from './CheckInSubmission';
 
 const GROOM_PATH = '/appointments/appointment-1/checkin';
 const duplicateError = buildApiError('already_checked_in', 'Already checked in.');

@@ -1,16 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { Button, IllustratedMessage, Notice, Skeleton } from '@/components/common';
+import { Button, CallStaffButton, IllustratedMessage, Notice, Skeleton } from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { useOpenFlow } from '@/hooks/useOpenFlow';
 import { useOwner } from '@/hooks/useOwner';
 import { type CheckInOption, getErrorMessage, isRefusal } from '@/services/api';
 
-import { VisitConfirmation } from './VisitConfirmation';
 import { type CheckInFailure, checkInOptions, type CheckInResult } from '../checkInRequests';
 import { type CheckInDraft, getPurposeName } from '../checkInSteps';
+import { VisitConfirmation } from './VisitConfirmation';
 
 /** Sends `draft` when it mounts, then shows who is checked in, and who is not and why. */
 export function CheckInSubmission({ draft }: { draft: CheckInDraft }) {

@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { Button, IllustratedMessage } from '@/components/common';
+import { Button, CallStaffButton, IllustratedMessage } from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { MyPetsButton } from '@/features/pets/components/MyPetsButton';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOpenFlow } from '@/hooks/useOpenFlow';

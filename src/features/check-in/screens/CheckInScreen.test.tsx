@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { mockApi, pressControl, renderScreen } from '@/testing';
-import { daycareOption, groomOption } from '@/testing/checkInFixtures';
+import { daycareOption, groomOption, mockApi, pressControl, renderScreen } from '@/testing';
 
 import { CheckInScreen } from './CheckInScreen';
 

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Button, QueryFallback } from '@/components/common';
+import { Button, CallStaffButton, QueryFallback } from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { MyPetsButton } from '@/features/pets/components/MyPetsButton';
 import { useOpenFlow } from '@/hooks/useOpenFlow';
 import { useOwner } from '@/hooks/useOwner';

@@ -1,10 +1,7 @@
-import { ChangeAddOnsScreen } from '@/features/add-ons/screens/ChangeAddOnsScreen';
-
 import { CheckInScreen } from './CheckInScreen';
 import { CheckInStepScreen } from './CheckInStepScreen';
 
 export const checkInScreens = {
   CheckIn: CheckInScreen,
   CheckInStep: CheckInStepScreen,
-  ChangeAddOns: ChangeAddOnsScreen,
 };

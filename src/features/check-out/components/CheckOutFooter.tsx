@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { AmountRow, Button, Column, ErrorNotice, Notice } from '@/components/common';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
+import { AmountRow, Button, CallStaffButton, Column, ErrorNotice, Notice } from '@/components/common';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { checkOutVisit, type PaymentQuote } from '@/services/api';
 import { useIsOnline } from '@/stores/connectionStore';

@@ -1,6 +1,5 @@
-import { Button, IllustratedMessage } from '@/components/common';
+import { Button, CallStaffButton, IllustratedMessage } from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { MyPetsButton } from '@/features/pets/components/MyPetsButton';
 import { useOpenFlow } from '@/hooks/useOpenFlow';
 import { useOwner } from '@/hooks/useOwner';

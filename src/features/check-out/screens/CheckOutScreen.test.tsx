@@ -1,8 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildLineItem, buildQuote } from '@/features/payments/testFixtures';
 import type { Visit } from '@/services/api';
-import { buildApiError, buildPet, getSentBodies, mockApi, pressControl, renderScreen } from '@/testing';
+import {
+  buildApiError,
+  buildLineItem,
+  buildPet,
+  buildQuote,
+  getSentBodies,
+  mockApi,
+  pressControl,
+  renderScreen,
+} from '@/testing';
 
 import { CheckOutScreen } from './CheckOutScreen';
 

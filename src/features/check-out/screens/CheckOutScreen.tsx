@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { QueryFallback } from '@/components/common';
+import { CallStaffButton, QueryFallback } from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { MyPetsButton } from '@/features/pets/components/MyPetsButton';
 import { useOwner } from '@/hooks/useOwner';
 import { listOwnerVisitsOptions } from '@/services/api';

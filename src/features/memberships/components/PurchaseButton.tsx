@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { Button, ErrorNotice } from '@/components/common';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
+import { Button, CallStaffButton, ErrorNotice } from '@/components/common';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { createFreeMembershipsMutation, type MembershipPlan, type PurchaseOption } from '@/services/api';
 import { useIsOnline } from '@/stores/connectionStore';

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Button, Column, IllustratedMessage, QueryFallback } from '@/components/common';
+import { Button, CallStaffButton, Column, IllustratedMessage, QueryFallback } from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { MyPetsButton } from '@/features/pets/components/MyPetsButton';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { listPlansOptions, listServicesOptions } from '@/services/api';

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPayment } from '@/features/payments/testFixtures';
-import { mockApi, pressControl, renderScreen } from '@/testing';
+import { buildPayment, mockApi, pressControl, renderScreen } from '@/testing';
 
 import { MembershipConfirmationScreen } from './MembershipConfirmationScreen';
 

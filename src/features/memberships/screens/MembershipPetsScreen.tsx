@@ -2,9 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Button, IllustratedMessage, QueryFallback } from '@/components/common';
+import { Button, CallStaffButton, IllustratedMessage, QueryFallback } from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOwner } from '@/hooks/useOwner';
 import { useStackNavigation } from '@/hooks/useStackNavigation';

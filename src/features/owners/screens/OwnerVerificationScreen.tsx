@@ -1,11 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, IconTile, ItemSummary } from '@/components/common';
+import { Button, CallStaffButton, Card, IconTile, ItemSummary } from '@/components/common';
 import { PinPad } from '@/components/form';
 import { StepScreen } from '@/components/layout';
 import { colors, spacing } from '@/constants';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { usePinEntry } from '@/hooks/usePinEntry';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { type OwnerMatch, verifyOwner } from '@/services/api';

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
-import { Column } from '@/components/common';
+import { CallStaffButton, Column } from '@/components/common';
 import { SubmitButton } from '@/components/form';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useOpenFlow } from '@/hooks/useOpenFlow';
 import { useOwner } from '@/hooks/useOwner';

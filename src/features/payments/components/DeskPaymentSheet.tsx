@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
-import { Column, IconTile, ListGroup, ListRow, Section, Text } from '@/components/common';
+import { CallStaffButton, Column, IconTile, ListGroup, ListRow, Section, Text } from '@/components/common';
 import { Sheet } from '@/components/modal';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { StaffCredentialSheet } from '@/features/staff-clock/components/StaffCredentialSheet';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ManualPaymentInput } from '@/services/api';

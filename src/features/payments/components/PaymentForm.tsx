@@ -1,21 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, useState } from 'react';
 
-import { Button, Notice, Skeleton } from '@/components/common';
+import { Button, CallStaffButton, Notice, Skeleton } from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import type { Payment, PaymentQuote } from '@/services/api';
 
-import { PaymentFailureNotice } from './PaymentFailureNotice';
-import { PaymentFooter } from './PaymentFooter';
-import { PaymentMethodList } from './PaymentMethodList';
-import { ProcessingOverlay } from './ProcessingOverlay';
-import { TenderSheet } from './TenderSheet';
 import { usePaymentAttempt } from '../hooks/usePaymentAttempt';
 import { type PaymentMethod, usePaymentMethods } from '../hooks/usePaymentMethods';
 import { getPaymentStep } from '../paymentStep';
 import type { Purchase } from '../quotes';
 import type { TipAmounts } from '../tips';
+import { PaymentFailureNotice } from './PaymentFailureNotice';
+import { PaymentFooter } from './PaymentFooter';
+import { PaymentMethodList } from './PaymentMethodList';
+import { ProcessingOverlay } from './ProcessingOverlay';
+import { TenderSheet } from './TenderSheet';
 
 export const PAYMENT_TITLE = 'How would you like to pay?';
 

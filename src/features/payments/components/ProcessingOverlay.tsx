@@ -8,11 +8,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { Button, Column, IconTile, Text } from '@/components/common';
+import { Button, CallStaffButton, Column, IconTile, Text } from '@/components/common';
 import { ScreenBody, ScreenFrame } from '@/components/layout';
 import { SheetPortal } from '@/components/modal';
 import { colors, radii, spacing } from '@/constants';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useHardwareBack } from '@/hooks/useHardwareBack';

@@ -3,10 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { DeviceAdapters } from '@/adapters/types';
 import { Button } from '@/components/common';
 import { useIdleStore } from '@/stores/idleStore';
-import { buildApiError, mockApi, pressControl, renderScreen } from '@/testing';
+import { buildApiError, buildCardEntry, mockApi, pressControl, renderScreen } from '@/testing';
 
 import { CardEntryScreen } from './CardEntryScreen';
-import { buildCardEntry } from '../testFixtures';
 
 const purchase = { visitIds: ['visit-1'] };
 const onCreate = () => mockApi.onPost('/payments/card-entries');

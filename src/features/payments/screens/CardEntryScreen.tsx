@@ -1,9 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { Button, ErrorNotice, IllustratedMessage, Skeleton } from '@/components/common';
+import { Button, CallStaffButton, ErrorNotice, IllustratedMessage, Skeleton } from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { getErrorMessage } from '@/services/api';
 

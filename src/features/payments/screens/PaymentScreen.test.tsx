@@ -3,6 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setIsOnline } from '@/stores/connectionStore';
 import {
   buildApiError,
+  buildCardEntry,
+  buildPayment,
+  buildQuote,
   fillInput,
   getSentBodies,
   mockApi,
@@ -12,7 +15,6 @@ import {
 } from '@/testing';
 
 import { PaymentScreen } from './PaymentScreen';
-import { buildCardEntry, buildPayment, buildQuote } from '../testFixtures';
 
 const CARDS_PATH = '/owners/owner-1/cards';
 const purchase = { visitIds: ['visit-1'] };

@@ -2,9 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { QueryFallback } from '@/components/common';
+import { CallStaffButton, QueryFallback } from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import type { Payment, PaymentQuote } from '@/services/api';
 

@@ -2,19 +2,26 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Badge, Card, Column, Divider, ItemSummary, QueryFallback } from '@/components/common';
+import {
+  Badge,
+  CallStaffButton,
+  Card,
+  Column,
+  Divider,
+  ItemSummary,
+  QueryFallback,
+} from '@/components/common';
 import { SubmitButton } from '@/components/form';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { useToday } from '@/hooks/useWallClock';
 import { type Pet, updatePetMutation } from '@/services/api';
 
-import { PetDetailField } from './PetDetailField';
-import { PetPortrait } from './PetPortrait';
 import { usePetForm } from '../hooks/usePetForm';
 import { usePets } from '../hooks/usePets';
 import { getGateErrors } from '../missingDetails';
 import type { PetFieldName } from '../petText';
+import { PetDetailField } from './PetDetailField';
+import { PetPortrait } from './PetPortrait';
 
 const TITLE_PREFIXES = ['One quick detail', 'Two quick details', 'Three quick details'];
 

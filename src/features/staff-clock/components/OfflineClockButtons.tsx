@@ -5,10 +5,10 @@ import { Button, Notice, Row } from '@/components/common';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
 import { type ClockAction, createClockEvent } from '../clockEvents';
+import { type ClockEvent, enqueueEvent } from '../clockQueue';
 import { clockActionLabels } from '../clockText';
 import type { PinOrBadge } from '../credential';
 import { useClockQueue } from '../hooks/useClockQueue';
-import { type ClockEvent, enqueueEvent } from '../queue/storage';
 
 type OfflineClockButtonsProps = { credential: PinOrBadge; disabled?: boolean };
 

@@ -1,7 +1,7 @@
 import { Badge, Row } from '@/components/common';
 
+import { useClockQueueStore } from '../clockQueue';
 import { formatQueuedCount } from '../clockText';
-import { useClockQueueStore } from '../queue/storage';
 
 export function QueuedEventCount() {
   const eventCount = useClockQueueStore((state) => state.eventCount);

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useLocation } from '@/hooks/useLocation';
 import { useAdapters } from '@/providers/AdaptersContext';
 
-import type { ClockQueue } from '../queue/storage';
+import type { ClockQueue } from '../clockQueue';
 
 /** Returns the queue of the location that the device is bound to. */
 export function useClockQueue(): ClockQueue {

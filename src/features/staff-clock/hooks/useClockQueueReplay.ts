@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 
 import { useIsOnline } from '@/stores/connectionStore';
 
+import { loadEventCount, useClockQueueStore } from '../clockQueue';
+import { replayQueue } from '../replayQueue';
 import { useClockQueue } from './useClockQueue';
-import { replayQueue } from '../queue/replay';
-import { loadEventCount, useClockQueueStore } from '../queue/storage';
 
 const RETRY_INTERVAL_MS = 15_000;
 

@@ -9,8 +9,8 @@ import { formatDuration } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
 import type { ClockResult } from '../clockEvents';
+import { type ClockEvent, useClockQueueStore } from '../clockQueue';
 import { clockEventNames, formatQueuedCount } from '../clockText';
-import { type ClockEvent, useClockQueueStore } from '../queue/storage';
 
 export function ClockConfirmationScreen({ route }: StaticScreenProps<{ result: ClockResult }>) {
   const { result } = route.params;

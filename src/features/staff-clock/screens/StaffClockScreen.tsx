@@ -4,6 +4,7 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { identifyStaff, isRefusal, type StaffSession } from '@/services/api';
 import { useIsOnline } from '@/stores/connectionStore';
 
+import type { ClockQueue } from '../clockQueue';
 import { CredentialInput } from '../components/CredentialInput';
 import { OfflineClockButtons } from '../components/OfflineClockButtons';
 import { PinSubmitButton } from '../components/PinSubmitButton';
@@ -11,8 +12,7 @@ import { QueuedEventCount } from '../components/QueuedEventCount';
 import { credentialPrompts, type PinOrBadge } from '../credential';
 import { useClockQueue } from '../hooks/useClockQueue';
 import { useCredentialEntry } from '../hooks/useCredentialEntry';
-import { replayQueue } from '../queue/replay';
-import type { ClockQueue } from '../queue/storage';
+import { replayQueue } from '../replayQueue';
 import { startStaffSession } from '../staffSession';
 
 /** Replays `queue` first, so that the returned status is current. Returns null if the server gives no answer. */

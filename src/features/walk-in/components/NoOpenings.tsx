@@ -1,6 +1,5 @@
-import { IllustratedMessage } from '@/components/common';
+import { CallStaffButton, IllustratedMessage } from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { MyPetsButton } from '@/features/pets/components/MyPetsButton';
 import type { Unavailability } from '@/services/api';
 

@@ -1,7 +1,6 @@
 import { Column, Row } from '@/components/common';
+import { AddPetButton } from '@/features/pets/components/AddPetButton';
 import { MyPetsButton } from '@/features/pets/components/MyPetsButton';
-
-import { AddPetButton } from './AddPetButton';
 
 export function PetActions() {
   return (

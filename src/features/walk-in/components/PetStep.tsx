@@ -1,12 +1,12 @@
 import { Card, Icon, IllustratedMessage, ItemSummary } from '@/components/common';
 import { StepScreen } from '@/components/layout';
+import { AddPetButton } from '@/features/pets/components/AddPetButton';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import { describePet } from '@/features/pets/petText';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useToday } from '@/hooks/useWallClock';
 import type { Pet } from '@/services/api';
 
-import { AddPetButton } from './AddPetButton';
 import { PetActions } from './PetActions';
 
 const TITLE = "Who's the walk-in for?";

@@ -1,14 +1,13 @@
 import type { PropsWithChildren } from 'react';
 
-import { QueryContent } from '@/components/common';
+import { CallStaffButton, QueryContent } from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import type { PetSummary } from '@/services/api';
 import { formatDuration } from '@/utils/dates';
 import { getFirstName, joinDetails } from '@/utils/text';
 
-import { WalkInOptionCard } from './WalkInOptionCard';
 import { useWalkInOptions } from '../hooks/useWalkInOptions';
+import { WalkInOptionCard } from './WalkInOptionCard';
 
 /** A whole step that lists the services for `pet`, with `children` under them. */
 export function ServiceStep({ pet, children }: PropsWithChildren<{ pet: PetSummary }>) {

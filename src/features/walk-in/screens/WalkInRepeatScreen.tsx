@@ -1,15 +1,21 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { Button, ErrorNotice, IllustratedMessage, QueryContent, Skeleton } from '@/components/common';
+import {
+  Button,
+  CallStaffButton,
+  ErrorNotice,
+  IllustratedMessage,
+  QueryContent,
+  Skeleton,
+} from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
+import { AddPetButton } from '@/features/pets/components/AddPetButton';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import { usePets } from '@/features/pets/hooks/usePets';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import type { Appointment, Pet } from '@/services/api';
 import { formatNameList } from '@/utils/text';
 
-import { AddPetButton } from '../components/AddPetButton';
 import { WalkInOptionCard } from '../components/WalkInOptionCard';
 import { useWalkInOptions } from '../hooks/useWalkInOptions';
 

@@ -1,7 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildApiError, mockApi, pressControl, renderScreen } from '@/testing';
-import { biscuit, groomSlot, groomVisit, groomWalkInOption } from '@/testing/checkInFixtures';
+import {
+  biscuit,
+  buildApiError,
+  groomSlot,
+  groomVisit,
+  groomWalkInOption,
+  mockApi,
+  pressControl,
+  renderScreen,
+} from '@/testing';
 
 import { WalkInReviewScreen } from './WalkInReviewScreen';
 

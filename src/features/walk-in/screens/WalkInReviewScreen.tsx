@@ -2,11 +2,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Button, ErrorNotice, Notice } from '@/components/common';
+import { Button, CallStaffButton, ErrorNotice, Notice } from '@/components/common';
 import { StepScreen } from '@/components/layout';
 import { AddOnCard } from '@/features/add-ons/components/AddOnCard';
 import { RunningTotal } from '@/features/add-ons/components/RunningTotal';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getApiError, getWalkInSlotOptions, isRefusal } from '@/services/api';
 import { toggleItem } from '@/utils/lists';

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { mockApi, pressControl, renderScreen } from '@/testing';
-import { biscuit, groomSlot, groomWalkInOption, healthQuestion } from '@/testing/checkInFixtures';
+import {
+  biscuit,
+  groomSlot,
+  groomWalkInOption,
+  healthQuestion,
+  mockApi,
+  pressControl,
+  renderScreen,
+} from '@/testing';
 
 import { WalkInScreen } from './WalkInScreen';
 

@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { QueryFallback } from '@/components/common';
+import { CallStaffButton, QueryFallback } from '@/components/common';
 import { StepScreen } from '@/components/layout';
-import { CallStaffButton } from '@/features/front-desk/components/CallStaffButton';
 import { usePets } from '@/features/pets/hooks/usePets';
 import { getNextOpeningOptions } from '@/services/api';
 

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Badge, Column, Row, Text, Touchable } from '@/components/common';
 import { spacing } from '@/constants';
-import { statusBadges } from '@/features/front-desk/statusBadges';
+import { appointmentBadges } from '@/features/admin/appointmentBadges';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Booking } from '@/services/api';
@@ -37,7 +37,7 @@ export function AgendaRow({ booking, description, start, end, onPress }: AgendaR
         </Text>
         {booking.status !== 'scheduled' && (
           <Row style={styles.status}>
-            <Badge {...statusBadges[booking.status]} />
+            <Badge {...appointmentBadges[booking.status]} />
           </Row>
         )}
       </Column>

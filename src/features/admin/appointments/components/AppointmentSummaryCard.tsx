@@ -1,5 +1,5 @@
 import { Card, Divider, IconTile, ItemSummary } from '@/components/common';
-import { useScheduleFormatters } from '@/features/front-desk/hooks/useScheduleFormatters';
+import { useScheduleFormatters } from '@/features/admin/hooks/useScheduleFormatters';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import type { Appointment } from '@/services/api';
 import { joinDetails } from '@/utils/text';

@@ -3,18 +3,18 @@ import { useState } from 'react';
 
 import { Button, Card, Initials, ItemSummary } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
-import { SplitColumns } from '@/features/front-desk/components/SplitColumns';
+import { SplitColumns } from '@/features/admin/front-desk/components/SplitColumns';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocation } from '@/hooks/useLocation';
 import { bookAppointmentMutation, type OwnerDetails } from '@/services/api';
 import { formatPhone } from '@/utils/phones';
 
+import { useSlotSelection } from '../hooks/useSlotSelection';
 import { BookingConfirmation } from './BookingConfirmation';
 import { PetPicker } from './PetPicker';
 import { ServicePicker } from './ServicePicker';
 import { SlotFooter } from './SlotFooter';
 import { SlotPicker } from './SlotPicker';
-import { useSlotSelection } from '../hooks/useSlotSelection';
 
 export const BOOKING_TITLE = 'Book appointment';
 

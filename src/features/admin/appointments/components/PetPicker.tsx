@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { Button, Column, Text } from '@/components/common';
+import { RadioCard, RadioSection } from '@/features/admin/components/RadioCard';
 import { PetFormSheet } from '@/features/admin/owners/components/PetFormSheet';
-import { RadioCard, RadioSection } from '@/features/front-desk/components/RadioCard';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import { describePet } from '@/features/pets/petText';
 import { useToday } from '@/hooks/useWallClock';

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { Button, Notice, QueryContent } from '@/components/common';
-import { useIsManager } from '@/features/admin/hooks/useAdminSections';
-import { RadioCard, RadioSection } from '@/features/front-desk/components/RadioCard';
+import { RadioCard, RadioSection } from '@/features/admin/components/RadioCard';
+import { useIsManager } from '@/features/admin/hooks/useIsManager';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { listServicesOptions } from '@/services/api';

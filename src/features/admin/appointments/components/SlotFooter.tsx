@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps, Column, ErrorNotice, Text } from '@/components/common';
-import { useIsMultiColumn } from '@/features/front-desk/hooks/useIsMultiColumn';
-import { useScheduleFormatters } from '@/features/front-desk/hooks/useScheduleFormatters';
+import { useIsMultiColumn } from '@/features/admin/front-desk/hooks/useIsMultiColumn';
+import { useScheduleFormatters } from '@/features/admin/hooks/useScheduleFormatters';
 import type { Assignment } from '@/services/api';
 import { joinDetails } from '@/utils/text';
 

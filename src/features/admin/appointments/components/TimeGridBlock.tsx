@@ -2,8 +2,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon, Row, Text, Touchable } from '@/components/common';
 import { colors, spacing, textStyles, tones } from '@/constants';
-import { useScheduleFormatters } from '@/features/front-desk/hooks/useScheduleFormatters';
-import { statusBadges } from '@/features/front-desk/statusBadges';
+import { appointmentBadges } from '@/features/admin/appointmentBadges';
+import { useScheduleFormatters } from '@/features/admin/hooks/useScheduleFormatters';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { joinDetails } from '@/utils/text';
@@ -20,7 +20,7 @@ export function TimeGridBlock({ block, top }: { block: GridBlock; top: number })
   const { formatTime } = useFormatters();
   const { formatTimeRange } = useScheduleFormatters();
   const { fontScale } = useWindowDimensions();
-  const status = statusBadges[booking.status];
+  const status = appointmentBadges[booking.status];
   const { fill, foreground } = tones[status.tone];
   const isScheduled = booking.status === 'scheduled';
 

@@ -1,15 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
+import type { Booking } from '@/services/api';
 import {
   buildBooking,
   buildDayLayout,
+  mockApi,
   PHONE_WIDTH,
+  pickValue,
+  pressControl,
+  renderScreen,
   setWindowWidth,
   staffSession,
   TABLET_WIDTH,
-} from '@/features/front-desk/testFixtures';
-import type { Booking } from '@/services/api';
-import { mockApi, pickValue, pressControl, renderScreen } from '@/testing';
+} from '@/testing';
 
 import { AppointmentsScreen } from './AppointmentsScreen';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { IllustratedMessage, QueryContent } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
-import { useIsMultiColumn } from '@/features/front-desk/hooks/useIsMultiColumn';
+import { useIsMultiColumn } from '@/features/admin/front-desk/hooks/useIsMultiColumn';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useToday } from '@/hooks/useWallClock';
 import { type DayLayout, getDayLayoutOptions, listDayAppointmentsOptions } from '@/services/api';

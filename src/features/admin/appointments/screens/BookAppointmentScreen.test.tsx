@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildBooking, buildDayLayout, staffSession } from '@/features/front-desk/testFixtures';
-import { buildApiError, buildPet, getSentBodies, mockApi, pressControl, renderScreen } from '@/testing';
+import {
+  buildApiError,
+  buildBooking,
+  buildDayLayout,
+  buildPet,
+  getSentBodies,
+  mockApi,
+  pressControl,
+  renderScreen,
+  staffSession,
+} from '@/testing';
 
 import { BookAppointmentScreen } from './BookAppointmentScreen';
 

@@ -1,13 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
+import type { Booking } from '@/services/api';
 import {
   buildBooking,
   buildCardDetails,
+  buildPet,
+  getSentBodies,
   getTestInstant,
+  mockApi,
+  pressControl,
+  renderScreen,
   staffSession,
-} from '@/features/front-desk/testFixtures';
-import type { Booking } from '@/services/api';
-import { buildPet, getSentBodies, mockApi, pressControl, renderScreen } from '@/testing';
+} from '@/testing';
 
 import { MoveAppointmentScreen } from './MoveAppointmentScreen';
 

@@ -1,7 +1,6 @@
 import { Badge, Row } from '@/components/common';
+import { formatTag } from '@/features/admin/tags';
 import type { AdminAddOn, AdminService } from '@/services/api';
-
-import { formatTag } from '../tags';
 
 /** The skill and room type that a service or add-on needs, and why it cannot be assigned, if so. */
 export function ResourceBadges({ record }: { record: AdminService | AdminAddOn }) {

@@ -1,11 +1,11 @@
 import { IconTile, ItemSummary } from '@/components/common';
+import { getRoomTypeAppearance } from '@/features/admin/tags';
 import type { AdminService } from '@/services/api';
 import { formatDuration } from '@/utils/dates';
 import { formatCount } from '@/utils/text';
 
 import { PriceLine } from './PriceLine';
 import { ResourceBadges } from './ResourceBadges';
-import { getRoomTypeAppearance } from '../tags';
 
 export function ServiceSummary({ service }: { service: AdminService }) {
   const { name, price, durationMin, roomType, addOns } = service;

@@ -1,7 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { TextField } from '@/components/form';
+import { FieldRow, FormCard, TextField } from '@/components/form';
 import { DestructiveAction } from '@/components/modal';
+import { EditorScreen } from '@/features/admin/components/EditorScreen';
+import { TagField } from '@/features/admin/components/TagField';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import {
   type AdminAddOn,
@@ -14,10 +17,6 @@ import {
 import { decimalText, integerText } from '@/utils/validation';
 
 import { PriceField } from '../components/CatalogFields';
-import { EditorScreen } from '../components/EditorScreen';
-import { FieldRow, FormCard } from '../components/FormCard';
-import { TagField } from '../components/TagField';
-import { useRecordForm } from '../hooks/useRecordForm';
 
 const addOnSchema = zAddOnInput.omit({ serviceId: true }).extend({
   price: decimalText,

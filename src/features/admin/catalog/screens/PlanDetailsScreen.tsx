@@ -3,10 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 
 import { Button, Card, Divider, Section } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
+import { MissingRecordScreen } from '@/features/admin/components/MissingRecordScreen';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { listAdminPlansOptions, type MembershipQuestion } from '@/services/api';
 
-import { MissingRecordScreen } from '../components/MissingRecordScreen';
 import { Pane, Panes } from '../components/Panes';
 import { PlanSummary } from '../components/PlanSummary';
 import { QuestionList } from '../components/QuestionList';

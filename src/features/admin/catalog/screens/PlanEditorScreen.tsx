@@ -2,8 +2,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { QueryContent } from '@/components/common';
-import { MultiChoiceField, TextField } from '@/components/form';
+import { FieldRow, FormCard, MultiChoiceField, TextField } from '@/components/form';
 import { DestructiveAction } from '@/components/modal';
+import { EditorScreen } from '@/features/admin/components/EditorScreen';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import {
   archivePlan,
@@ -16,9 +18,6 @@ import {
 import { decimalText, integerText } from '@/utils/validation';
 
 import { PriceField, RequiredPetFieldsField } from '../components/CatalogFields';
-import { EditorScreen } from '../components/EditorScreen';
-import { FieldRow, FormCard } from '../components/FormCard';
-import { useRecordForm } from '../hooks/useRecordForm';
 
 const planSchema = zPlanInput.extend({
   price: decimalText,

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { AdminScreen } from '@/components/layout';
+import { CardGrid, GridCard } from '@/features/admin/components/CardGrid';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { listAdminPlansOptions } from '@/services/api';
 
-import { CardGrid, GridCard } from '../components/CardGrid';
 import { PlanSummary } from '../components/PlanSummary';
 
 export function PlansScreen() {

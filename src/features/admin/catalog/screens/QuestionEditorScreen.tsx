@@ -2,8 +2,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { CheckboxField, ChoiceField, TextField } from '@/components/form';
+import { CheckboxField, ChoiceField, FormCard, TextField } from '@/components/form';
 import { DestructiveAction } from '@/components/modal';
+import { EditorScreen } from '@/features/admin/components/EditorScreen';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import {
   archiveQuestion,
@@ -14,10 +16,7 @@ import {
   zQuestionInput,
 } from '@/services/api';
 
-import { EditorScreen } from '../components/EditorScreen';
-import { FormCard } from '../components/FormCard';
 import { QuestionOptionsField } from '../components/QuestionOptionsField';
-import { useRecordForm } from '../hooks/useRecordForm';
 import { questionKindLabels } from '../questionText';
 
 const KIND_OPTIONS = Object.entries(questionKindLabels).map(([value, label]) => ({ value, label }));

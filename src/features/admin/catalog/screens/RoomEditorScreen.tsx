@@ -1,15 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { TextField } from '@/components/form';
+import { FormCard, TextField } from '@/components/form';
 import { DestructiveAction } from '@/components/modal';
+import { EditorScreen } from '@/features/admin/components/EditorScreen';
+import { TagField } from '@/features/admin/components/TagField';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { archiveRoom, createRoom, type Room, updateRoom, zRoomInput } from '@/services/api';
 import { integerText } from '@/utils/validation';
-
-import { EditorScreen } from '../components/EditorScreen';
-import { FormCard } from '../components/FormCard';
-import { TagField } from '../components/TagField';
-import { useRecordForm } from '../hooks/useRecordForm';
 
 const roomSchema = zRoomInput.extend({ capacity: integerText.pipe(zRoomInput.shape.capacity) });
 

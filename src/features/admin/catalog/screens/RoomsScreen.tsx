@@ -2,12 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 
 import { IconTile, ItemSummary } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
+import { CardGrid, GridCard } from '@/features/admin/components/CardGrid';
+import { formatTag, getRoomTypeAppearance } from '@/features/admin/tags';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { listRoomsOptions } from '@/services/api';
 import { formatCount, joinDetails } from '@/utils/text';
-
-import { CardGrid, GridCard } from '../components/CardGrid';
-import { formatTag, getRoomTypeAppearance } from '../tags';
 
 export function RoomsScreen() {
   const navigation = useStackNavigation();

@@ -3,11 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 
 import { Button, Card, Divider, Notice, Section } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
+import { MissingRecordScreen } from '@/features/admin/components/MissingRecordScreen';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { type AdminAddOn, listAdminServicesOptions } from '@/services/api';
 
 import { AddOnList } from '../components/AddOnList';
-import { MissingRecordScreen } from '../components/MissingRecordScreen';
 import { Pane, Panes } from '../components/Panes';
 import { RequiredPetFields } from '../components/RequiredPetFields';
 import { ServiceSummary } from '../components/ServiceSummary';

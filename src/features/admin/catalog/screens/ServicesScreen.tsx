@@ -2,11 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 
 import { Badge, Row } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
+import { CardGrid, GridCard } from '@/features/admin/components/CardGrid';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { type AdminAddOn, listAdminServicesOptions } from '@/services/api';
 import { formatCount } from '@/utils/text';
 
-import { CardGrid, GridCard } from '../components/CardGrid';
 import { ServiceSummary } from '../components/ServiceSummary';
 
 export function ServicesScreen() {

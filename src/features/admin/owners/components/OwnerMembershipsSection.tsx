@@ -12,13 +12,12 @@ import {
   Text,
 } from '@/components/common';
 import { FormSheet, TextField } from '@/components/form';
+import { useIsManager } from '@/features/admin/hooks/useIsManager';
 import { useApiForm } from '@/hooks/useApiForm';
 import { cancelMembershipMutation, type Membership, zMembershipCancellation } from '@/services/api';
 import { formatDate } from '@/utils/dates';
 
-import { useIsManager } from '../../hooks/useAdminSections';
-
-const statusBadges = {
+const badgesByStatus = {
   active: { label: 'Active', tone: 'success' },
   expired: { label: 'Ended', tone: 'neutral' },
   cancelled: { label: 'Cancelled', tone: 'error' },
@@ -38,7 +37,7 @@ export function OwnerMembershipsSection({ memberships }: { memberships: Membersh
             leading={<IconTile icon="ribbon" size={40} tone="purple" />}
             subtitle={`${formatDate(membership.startsOn)} – ${formatDate(membership.endsOn)}`}
             title={`${membership.plan.name} for ${membership.pet.name}`}
-            trailing={<Badge {...statusBadges[membership.status]} />}
+            trailing={<Badge {...badgesByStatus[membership.status]} />}
           >
             {isManager && membership.status === 'active' && (
               <Button

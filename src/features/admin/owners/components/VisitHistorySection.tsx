@@ -1,4 +1,5 @@
 import { Badge, Button, ListGroup, ListRow, QueryContent, Section } from '@/components/common';
+import { AnswerList } from '@/features/admin/components/AnswerList';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -6,7 +7,6 @@ import { listVisitHistory, listVisitHistoryInfiniteQueryKey, type Visit } from '
 import { joinDetails } from '@/utils/text';
 
 import { EmptySectionCard } from './EmptySectionCard';
-import { AnswerList } from '../../components/AnswerList';
 
 export function VisitHistorySection({ ownerId }: { ownerId: string }) {
   const path = { owner_id: ownerId };

@@ -3,13 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 
 import { QueryContent } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
+import { ChangeHistory } from '@/features/admin/components/ChangeHistory';
+import { DetailColumns } from '@/features/admin/components/DetailColumns';
 import { useLocation } from '@/hooks/useLocation';
 import { getOwnerDetailsOptions } from '@/services/api';
 import { formatDate } from '@/utils/dates';
 import { getWallClock } from '@/utils/timeZones';
 
-import { ChangeHistory } from '../../components/ChangeHistory';
-import { DetailColumns } from '../../components/DetailColumns';
 import { OwnerContactSection } from '../components/OwnerContactSection';
 import { OwnerMembershipsSection } from '../components/OwnerMembershipsSection';
 import { OwnerPetsSection } from '../components/OwnerPetsSection';

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { Button } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
+import { useIsManager } from '@/features/admin/hooks/useIsManager';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
-import { useIsManager } from '../../hooks/useAdminSections';
 import { OwnerFormSheet } from '../components/OwnerFormSheet';
 import { OwnerSearch } from '../components/OwnerSearch';
 

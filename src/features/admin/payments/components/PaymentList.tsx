@@ -5,16 +5,16 @@ import { StyleSheet } from 'react-native';
 
 import { Column, ErrorNotice, IllustratedMessage, QueryFallback, Skeleton, Text } from '@/components/common';
 import { spacing } from '@/constants';
+import type { DateRange } from '@/features/admin/dateRanges';
 import { useLocation } from '@/hooks/useLocation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { getPaymentTotalsOptions, listPayments, listPaymentsInfiniteQueryKey } from '@/services/api';
 import { formatDay } from '@/utils/dates';
 
+import { buildListItems, type PaymentListItem } from '../paymentListItems';
 import { PaymentRow } from './PaymentRow';
 import { PaymentTotalsCards } from './PaymentTotalsCards';
-import type { DateRange } from '../../dateRanges';
-import { buildListItems, type PaymentListItem } from '../paymentListItems';
 
 /** The totals of `range` over its payments, newest first and grouped by day. */
 export function PaymentList({ range }: { range: DateRange }) {

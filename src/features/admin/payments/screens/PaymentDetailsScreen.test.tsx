@@ -5,13 +5,14 @@ import { setIsOnline } from '@/stores/connectionStore';
 import {
   adminSession,
   buildApiError,
+  buildPaymentDetails,
+  buildRefund,
   fillInput,
   getSentBodies,
   mockApi,
   pressControl,
   renderScreen,
 } from '@/testing';
-import { buildPaymentDetails, buildRefund } from '@/testing/paymentRecords';
 
 import { PaymentDetailsScreen } from './PaymentDetailsScreen';
 

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { adminSession, mockApi, pressControl, renderScreen } from '@/testing';
-import { buildPaymentDetails } from '@/testing/paymentRecords';
+import { adminSession, buildPaymentDetails, mockApi, pressControl, renderScreen } from '@/testing';
 
 import { PaymentsScreen } from './PaymentsScreen';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import { AdminScreen } from '@/components/layout';
+import { DateRangeControl } from '@/features/admin/components/DateRangeControl';
+import { ExportCsvButton } from '@/features/admin/components/ExportCsvButton';
+import { formatRange, getDayRange } from '@/features/admin/dateRanges';
 import { useToday } from '@/hooks/useWallClock';
 import { exportPayments } from '@/services/api';
 
-import { DateRangeControl } from '../../components/DateRangeControl';
-import { ExportCsvButton } from '../../components/ExportCsvButton';
-import { formatRange, getDayRange } from '../../dateRanges';
 import { PaymentList } from '../components/PaymentList';
 
 export function PaymentsScreen() {

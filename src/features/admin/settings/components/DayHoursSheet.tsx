@@ -1,11 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { CheckboxField, ChoiceField, DateTimeField, FormSheet } from '@/components/form';
+import { CheckboxField, ChoiceField, DateTimeField, FieldRow, FormSheet } from '@/components/form';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { type OpeningHours, zOpeningHoursInput } from '@/services/api';
 
-import { FieldRow } from '../../catalog/components/FormCard';
-import { useRecordForm } from '../../catalog/hooks/useRecordForm';
 import { applyDayChange, type Weekday } from '../openingHours';
 import { saveSettings } from '../saveSettings';
 

@@ -1,10 +1,10 @@
 import { ChoiceField, FormSheet } from '@/components/form';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { zLocationChanges } from '@/services/api';
 
-import type { SettingSheetProps } from './SettingRow';
-import { useRecordForm } from '../../catalog/hooks/useRecordForm';
 import { saveSettings } from '../saveSettings';
 import { formatTimeout } from '../settingsText';
+import type { SettingSheetProps } from './SettingRow';
 
 const PRESET_TIMEOUTS_SEC = [30, 60, 90, 120, 300, 600];
 

@@ -1,9 +1,9 @@
 import { FormSheet, TextField } from '@/components/form';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { zLocationChanges } from '@/services/api';
 
-import type { SettingSheetProps } from './SettingRow';
-import { useRecordForm } from '../../catalog/hooks/useRecordForm';
 import { saveSettings } from '../saveSettings';
+import type { SettingSheetProps } from './SettingRow';
 
 const nameSchema = zLocationChanges.pick({ name: true });
 

@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { QueryContent } from '@/components/common';
 import { FormSheet, SelectField } from '@/components/form';
 import { useRegionOptions } from '@/features/setup/hooks/useRegionOptions';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import type { RegionOptions } from '@/services/api';
 
-import type { SettingSheetProps } from './SettingRow';
-import { useRecordForm } from '../../catalog/hooks/useRecordForm';
 import { saveSettings } from '../saveSettings';
+import type { SettingSheetProps } from './SettingRow';
 
 const selectionSchema = z.object({ selection: z.string() });
 

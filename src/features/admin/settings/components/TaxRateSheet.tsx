@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { FormSheet, TextField } from '@/components/form';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { decimalText } from '@/utils/validation';
 
-import type { SettingSheetProps } from './SettingRow';
-import { useRecordForm } from '../../catalog/hooks/useRecordForm';
 import { saveSettings } from '../saveSettings';
+import type { SettingSheetProps } from './SettingRow';
 
 const taxRateSchema = z.object({ taxRate: decimalText });
 

@@ -1,9 +1,9 @@
 import { ChoiceField, FormSheet, YES_NO_OPTIONS } from '@/components/form';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { zLocationChanges } from '@/services/api';
 
-import type { SettingSheetProps } from './SettingRow';
-import { useRecordForm } from '../../catalog/hooks/useRecordForm';
 import { saveSettings } from '../saveSettings';
+import type { SettingSheetProps } from './SettingRow';
 
 const tipsSchema = zLocationChanges.pick({ tipsEnabled: true });
 

@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 
 import { QueryContent } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
+import { Pane, Panes } from '@/features/admin/catalog/components/Panes';
 import { getLocationSettingsOptions } from '@/services/api';
 
-import { Pane, Panes } from '../../catalog/components/Panes';
 import { ExitKioskAction } from '../components/ExitKioskAction';
 import { KioskSettings } from '../components/KioskSettings';
 import { PaymentSettings } from '../components/PaymentSettings';

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import { FormSheet, TextField } from '@/components/form';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { type Staff, updateStaff } from '@/services/api';
 import { pinText } from '@/utils/validation';
-
-import { useRecordForm } from '../../catalog/hooks/useRecordForm';
 
 const pinSchema = z.object({ pin: pinText });
 

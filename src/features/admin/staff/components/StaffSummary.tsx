@@ -1,9 +1,8 @@
 import { Badge, Initials, ItemSummary, Row } from '@/components/common';
+import { formatTag } from '@/features/admin/tags';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Staff } from '@/services/api';
 import { joinDetails } from '@/utils/text';
-
-import { formatTag } from '../../catalog/tags';
 
 export function StaffSummary({ staff }: { staff: Staff }) {
   return (

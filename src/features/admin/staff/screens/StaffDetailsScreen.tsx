@@ -3,11 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 
 import { Section } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
+import { Pane, Panes } from '@/features/admin/catalog/components/Panes';
+import { MissingRecordScreen } from '@/features/admin/components/MissingRecordScreen';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { listStaffOptions } from '@/services/api';
 
-import { MissingRecordScreen } from '../../catalog/components/MissingRecordScreen';
-import { Pane, Panes } from '../../catalog/components/Panes';
 import { BadgeCard } from '../components/BadgeCard';
 import { EmploymentCard } from '../components/EmploymentCard';
 import { ProfileCard } from '../components/ProfileCard';

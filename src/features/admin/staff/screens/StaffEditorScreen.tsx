@@ -1,15 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { z } from 'zod';
 
-import { TextField } from '@/components/form';
+import { FormCard, TextField } from '@/components/form';
+import { EditorScreen } from '@/features/admin/components/EditorScreen';
+import { TagField } from '@/features/admin/components/TagField';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { createStaff, type Staff, updateStaff, zStaffInput } from '@/services/api';
 import { pinText } from '@/utils/validation';
-
-import { EditorScreen } from '../../catalog/components/EditorScreen';
-import { FormCard } from '../../catalog/components/FormCard';
-import { TagField } from '../../catalog/components/TagField';
-import { useRecordForm } from '../../catalog/hooks/useRecordForm';
 
 const newStaffSchema = zStaffInput.omit({ active: true }).extend({ pin: pinText });
 // The form has no PIN field for an existing staff member; `PinResetSheet` changes their PIN.

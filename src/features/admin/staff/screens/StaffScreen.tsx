@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { AdminScreen } from '@/components/layout';
+import { CardGrid, GridCard } from '@/features/admin/components/CardGrid';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { listStaffOptions } from '@/services/api';
 
-import { CardGrid, GridCard } from '../../catalog/components/CardGrid';
 import { StaffSummary } from '../components/StaffSummary';
 
 export function StaffScreen() {

@@ -1,5 +1,5 @@
 import { Row, StatCard } from '@/components/common';
-import { useIsManager } from '@/features/admin/hooks/useAdminSections';
+import { useIsManager } from '@/features/admin/hooks/useIsManager';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import type { Dashboard } from '@/services/api';

@@ -13,8 +13,8 @@ import {
   testLocation,
 } from '@/testing';
 
-import { replayQueue } from './replay';
-import { type ClockEvent, type ClockQueue, enqueueEvent } from './storage';
+import { type ClockEvent, type ClockQueue, enqueueEvent } from './clockQueue';
+import { replayQueue } from './replayQueue';
 
 const REPLAY_PATH = '/staff/clock/replay';
 const PIN = '864213';

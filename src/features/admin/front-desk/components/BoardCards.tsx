@@ -1,4 +1,5 @@
 import { Badge } from '@/components/common';
+import { useScheduleFormatters } from '@/features/admin/hooks/useScheduleFormatters';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import type { ExpectedCard, HereCard, ReadyCard } from '@/services/api';
@@ -7,7 +8,6 @@ import { isZeroAmount } from '@/utils/money';
 import { getFirstName, joinDetails } from '@/utils/text';
 
 import { BoardCardFrame } from './BoardCardFrame';
-import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 
 export function ExpectedPetCard({ card }: { card: ExpectedCard }) {
   const navigation = useStackNavigation();

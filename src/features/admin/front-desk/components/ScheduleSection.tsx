@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, IconTile, ItemSummary, Row, Section } from '@/components/common';
+import { useScheduleFormatters } from '@/features/admin/hooks/useScheduleFormatters';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import type { Appointment, Assignment, BoardOwner } from '@/services/api';
 import { joinDetails } from '@/utils/text';
 
 import { CancellationSheet } from './CancellationSheet';
 import { ReassignmentSheet } from './ReassignmentSheet';
-import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 
 type ScheduleSectionProps = { appointment: Appointment; owner: BoardOwner };
 

@@ -4,23 +4,21 @@ import { Linking } from 'react-native';
 import type { BoardCardDetails } from '@/services/api';
 import {
   buildApiError,
+  buildBoardVisit,
+  buildBooking,
+  buildCardDetails,
   buildPet,
   fillInput,
   getSentBodies,
+  getTestInstant,
   mockApi,
   pressControl,
   renderScreen,
+  staffSession,
   testBinding,
 } from '@/testing';
 
 import { AppointmentDetailsScreen } from './AppointmentDetailsScreen';
-import {
-  buildBoardVisit,
-  buildBooking,
-  buildCardDetails,
-  getTestInstant,
-  staffSession,
-} from '../testFixtures';
 
 const APPOINTMENT_PATH = '/admin/appointments/appointment-1';
 const PRICE_PATH = '/admin/visits/visit-1/price';

@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
 import type { ButtonProps } from '@/components/common';
+import { useScheduleFormatters } from '@/features/admin/hooks/useScheduleFormatters';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { type BoardCardDetails, checkInAtDesk, markVisitReady, unmarkVisitReady } from '@/services/api';
 import { waitForRefetch } from '@/services/queryClient';
-
-import { useScheduleFormatters } from './useScheduleFormatters';
 
 type PrimaryCardAction = { button: ButtonProps | undefined; error: unknown };
 

@@ -1,9 +1,9 @@
 import { replayClockEvents } from '@/services/api';
 import { queryClient } from '@/services/queryClient';
 import { useDeviceStore } from '@/stores/deviceStore';
+import { createMutex } from '@/utils/mutex';
 
-import { createMutex } from './mutex';
-import { type ClockQueue, peekEvents, removeEvents } from './storage';
+import { type ClockQueue, peekEvents, removeEvents } from './clockQueue';
 
 const BATCH_SIZE = 25;
 

@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { Button, ErrorNotice, Notice } from '@/components/common';
+import { useScheduleFormatters } from '@/features/admin/hooks/useScheduleFormatters';
 import { dismissAlertMutation, type StaffAlert } from '@/services/api';
 import { waitForRefetch } from '@/services/queryClient';
 import { joinDetails } from '@/utils/text';
-
-import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
 
 const titlesByTopic = {
   general: 'Someone needs help',

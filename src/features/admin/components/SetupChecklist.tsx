@@ -7,7 +7,7 @@ import { useScreenSize } from '@/hooks/useScreenSize';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { getSetupChecklistOptions } from '@/services/api';
 
-import { useIsManager } from '../../hooks/useAdminSections';
+import { useIsManager } from '../hooks/useIsManager';
 
 const STEPS = [
   { flag: 'hasOpeningHours', screen: 'OpeningHours', title: 'Set your hours', icon: 'time' },

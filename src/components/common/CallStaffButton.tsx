@@ -1,7 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { Button, type ButtonProps, ErrorNotice, Notice } from '@/components/common';
 import { callStaffMutation, type StaffAlertInput } from '@/services/api';
+
+import { Button, type ButtonProps } from './Button';
+import { ErrorNotice } from './ErrorNotice';
+import { Notice } from './Notice';
 
 type CallStaffButtonProps = StaffAlertInput & Pick<ButtonProps, 'size' | 'variant'>;
 

@@ -1,15 +1,6 @@
 import { Children, type PropsWithChildren } from 'react';
 
-import { Card, Column, Row } from '@/components/common';
-
-/** A group of related fields. */
-export function FormCard({ children }: PropsWithChildren) {
-  return (
-    <Card>
-      <Column gap="lg">{children}</Column>
-    </Card>
-  );
-}
+import { Column, Row } from '@/components/common';
 
 /** Short fields that share one line equally. */
 export function FieldRow({ children }: PropsWithChildren) {

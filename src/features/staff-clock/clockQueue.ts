@@ -5,9 +5,9 @@ import { create } from 'zustand';
 
 import type { SecureStorage } from '@/adapters/types';
 import type { QueuedClockEvent, StaffCredential } from '@/services/api';
+import { createMutex } from '@/utils/mutex';
 
-import type { PinOrBadge } from '../credential';
-import { createMutex } from './mutex';
+import type { PinOrBadge } from './credential';
 
 export type ClockQueue = { locationId: string; secureStorage: SecureStorage };
 

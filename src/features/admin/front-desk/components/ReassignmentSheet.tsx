@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Button, ErrorNotice, Initials, QueryContent } from '@/components/common';
 import { Sheet } from '@/components/modal';
+import { RadioCard, RadioSection } from '@/features/admin/components/RadioCard';
 import {
   type Appointment,
   listReassignmentOptionsOptions,
@@ -10,8 +11,6 @@ import {
   type Reassignment,
 } from '@/services/api';
 import { waitForRefetch } from '@/services/queryClient';
-
-import { RadioCard, RadioSection } from './RadioCard';
 
 type ReassignmentSheetProps = { appointment: Appointment; onClose: () => void };
 

@@ -2,10 +2,18 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { Dashboard } from '@/services/api';
 import { queryClient } from '@/services/queryClient';
-import { adminSession, mockApi, pressControl, renderScreen } from '@/testing';
+import {
+  adminSession,
+  getTestInstant,
+  mockApi,
+  PHONE_WIDTH,
+  pressControl,
+  renderScreen,
+  setWindowWidth,
+  staffSession,
+} from '@/testing';
 
 import { TodayScreen } from './TodayScreen';
-import { getTestInstant, PHONE_WIDTH, setWindowWidth, staffSession } from '../testFixtures';
 
 const emptyBoard: Dashboard = {
   date: '2027-01-11',

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { FieldValues } from 'react-hook-form';
 
-import { type ApiForm, useApiForm } from '@/hooks/useApiForm';
 import { waitForRefetch } from '@/services/queryClient';
+
+import { type ApiForm, useApiForm } from './useApiForm';
 
 /** A `useApiForm` that calls `onSuccess` only once the open lists hold what `onSubmit` saved. */
 export function useRecordForm<Values extends FieldValues, Parsed extends FieldValues, Result>(

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { ErrorNotice, QueryContent } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
-import { SetupChecklist } from '@/features/admin/settings/components/SetupChecklist';
+import { SetupChecklist } from '@/features/admin/components/SetupChecklist';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useToday } from '@/hooks/useWallClock';
 import { getDashboardOptions } from '@/services/api';

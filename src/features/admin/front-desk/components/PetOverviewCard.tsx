@@ -1,7 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { Badge, Card, Column, ItemSummary, Notice, Row, Text } from '@/components/common';
+import { Badge, type BadgeProps, Card, Column, ItemSummary, Notice, Row, Text } from '@/components/common';
 import { colors, radii, spacing } from '@/constants';
+import { appointmentBadges } from '@/features/admin/appointmentBadges';
+import { useScheduleFormatters } from '@/features/admin/hooks/useScheduleFormatters';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import { describePet } from '@/features/pets/petText';
 import { convertFromKilograms } from '@/features/pets/weight';
@@ -11,8 +13,14 @@ import type { BoardCardDetails, BoardVisit } from '@/services/api';
 import { joinDetails } from '@/utils/text';
 
 import { MissingDetailsNotice } from './MissingDetailsNotice';
-import { useScheduleFormatters } from '../hooks/useScheduleFormatters';
-import { getStatusBadge } from '../statusBadges';
+
+const READY_BADGE: BadgeProps = { label: 'Ready for pick-up', tone: 'success', icon: 'checkmark-circle' };
+
+function getStatusBadge({ appointment, visit }: BoardCardDetails): BadgeProps {
+  if (visit?.status === 'closed') return appointmentBadges.checked_out;
+  if (visit?.readyAt) return READY_BADGE;
+  return appointmentBadges[appointment?.status ?? 'checked_in'];
+}
 
 export function PetOverviewCard({ details }: { details: BoardCardDetails }) {
   const { pet, appointment, visit, missingFields } = details;

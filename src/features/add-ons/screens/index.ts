@@ -1,0 +1,5 @@
+import { ChangeAddOnsScreen } from './ChangeAddOnsScreen';
+
+export const addOnScreens = {
+  ChangeAddOns: ChangeAddOnsScreen,
+};
