@@ -7,6 +7,8 @@ type ScreenSize = {
   isWide: boolean;
   /** A small phone, or a small tablet in landscape. */
   isShort: boolean;
+  /** Wide or large: room for two columns of sections. */
+  isTablet: boolean;
   /** A full-size tablet in either orientation. */
   isLarge: boolean;
 };
@@ -14,9 +16,7 @@ type ScreenSize = {
 export function useScreenSize(): ScreenSize {
   const { width, height } = useWindowDimensions();
   const isShort = height < breakpoints.shortHeight;
-  return {
-    isWide: width >= breakpoints.wideWidth,
-    isShort,
-    isLarge: width >= breakpoints.tabletWidth && !isShort,
-  };
+  const isWide = width >= breakpoints.wideWidth;
+  const isLarge = width >= breakpoints.tabletWidth && !isShort;
+  return { isWide, isShort, isTablet: isWide || isLarge, isLarge };
 }

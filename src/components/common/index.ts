@@ -12,6 +12,7 @@ export * from './IconTile';
 export * from './IllustratedMessage';
 export * from './Initials';
 export * from './ItemSummary';
+export * from './LabeledValue';
 export * from './ListGroup';
 export * from './Notice';
 export * from './QrViewfinder';

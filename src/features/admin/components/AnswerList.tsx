@@ -1,4 +1,4 @@
-import { Column, Text } from '@/components/common';
+import { LabeledValue } from '@/components/common';
 import type { Answer } from '@/services/api';
 
 function formatAnswer(value: Answer['value']): string {
@@ -9,11 +9,6 @@ function formatAnswer(value: Answer['value']): string {
 /** A Visit's answers to membership questions, for the inside of a card. */
 export function AnswerList({ answers }: { answers: Answer[] }) {
   return answers.map(({ questionId, prompt, value }) => (
-    <Column accessible gap="none" key={questionId}>
-      <Text color="textMuted" variant="caption">
-        {prompt}
-      </Text>
-      <Text weight="medium">{formatAnswer(value)}</Text>
-    </Column>
+    <LabeledValue key={questionId} label={prompt} value={formatAnswer(value)} />
   ));
 }

@@ -26,8 +26,7 @@ export function FeaturedTile({
   disabled,
   color,
 }: TileProps & { color: keyof typeof featuredColors }) {
-  const { isWide, isShort, isLarge } = useScreenSize();
-  const hasLargeText = isWide || isLarge;
+  const { isWide, isShort, isLarge, isTablet } = useScreenSize();
   const palette = featuredColors[color];
   return (
     <Touchable
@@ -47,13 +46,13 @@ export function FeaturedTile({
         color={palette.icon}
         fill={palette.iconFill}
         icon={icon}
-        size={hasLargeText ? 84 : isShort ? 40 : 48}
+        size={isTablet ? 84 : isShort ? 40 : 48}
       />
       <Column fill={isWide} gap="none">
-        <Text color={palette.title} variant={hasLargeText ? 'display' : 'heading'}>
+        <Text color={palette.title} variant={isTablet ? 'display' : 'heading'}>
           {title}
         </Text>
-        <Text color={palette.caption} variant={hasLargeText ? 'heading' : 'caption'} weight="regular">
+        <Text color={palette.caption} variant={isTablet ? 'heading' : 'caption'} weight="regular">
           {caption}
         </Text>
       </Column>

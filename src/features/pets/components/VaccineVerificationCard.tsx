@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { Badge, Button, Card, Column, ErrorNotice, Row, Text } from '@/components/common';
+import { Badge, Button, Card, ErrorNotice, LabeledValue, Row } from '@/components/common';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useToday } from '@/hooks/useWallClock';
 import { type Pet, verifyPetVaccinesMutation } from '@/services/api';
@@ -49,13 +49,11 @@ function ExpiryDate({ label, date }: { label: string; date: string | null }) {
   const today = useToday();
   const isExpired = date !== null && date < today;
   return (
-    <Column accessible fill gap="none">
-      <Text color="textMuted" variant="caption">
-        {label}
-      </Text>
-      <Text color={isExpired ? 'error' : 'text'} weight="medium">
-        {date ? `${isExpired ? 'Expired' : 'Until'} ${formatDate(date)}` : 'No date yet'}
-      </Text>
-    </Column>
+    <LabeledValue
+      color={isExpired ? 'error' : 'text'}
+      fill
+      label={label}
+      value={date ? `${isExpired ? 'Expired' : 'Until'} ${formatDate(date)}` : 'No date yet'}
+    />
   );
 }

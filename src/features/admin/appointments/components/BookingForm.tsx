@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { Button, Card, Initials, ItemSummary } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
-import { SplitColumns } from '@/features/admin/front-desk/components/SplitColumns';
+import { SplitColumns } from '@/features/admin/components/SplitColumns';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocation } from '@/hooks/useLocation';
 import { bookAppointmentMutation, type OwnerDetails } from '@/services/api';

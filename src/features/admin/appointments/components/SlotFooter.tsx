@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps, Column, ErrorNotice, Text } from '@/components/common';
-import { useIsMultiColumn } from '@/features/admin/front-desk/hooks/useIsMultiColumn';
 import { useScheduleFormatters } from '@/features/admin/hooks/useScheduleFormatters';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import type { Assignment } from '@/services/api';
 import { joinDetails } from '@/utils/text';
 
@@ -10,15 +10,15 @@ type SlotFooterProps = ButtonProps & { slot: Assignment | undefined; error: unkn
 
 /** The selected time with its staff member and room, and the button that confirms it. */
 export function SlotFooter({ slot, error, ...buttonProps }: SlotFooterProps) {
-  const isMultiColumn = useIsMultiColumn();
+  const { isTablet } = useScreenSize();
   const { formatRelativeDay, formatTimeRange } = useScheduleFormatters();
   return (
     <>
       <ErrorNotice error={error} />
-      <Column gap="sm" style={isMultiColumn && styles.inline}>
+      <Column gap="sm" style={isTablet && styles.inline}>
         {slot && (
-          <Column fill={isMultiColumn} gap="none">
-            <Text variant={isMultiColumn ? 'label' : 'caption'} weight="bold">
+          <Column fill={isTablet} gap="none">
+            <Text variant={isTablet ? 'label' : 'caption'} weight="bold">
               {joinDetails(formatRelativeDay(slot.start), formatTimeRange(slot.start, slot.end))}
             </Text>
             <Text color="textMuted" numberOfLines={1} variant="caption">
@@ -26,7 +26,7 @@ export function SlotFooter({ slot, error, ...buttonProps }: SlotFooterProps) {
             </Text>
           </Column>
         )}
-        <Button style={isMultiColumn && styles.inlineButton} {...buttonProps} />
+        <Button style={isTablet && styles.inlineButton} {...buttonProps} />
       </Column>
     </>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { IllustratedMessage, QueryContent } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
-import { useIsMultiColumn } from '@/features/admin/front-desk/hooks/useIsMultiColumn';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useToday } from '@/hooks/useWallClock';
 import { type DayLayout, getDayLayoutOptions, listDayAppointmentsOptions } from '@/services/api';
@@ -18,7 +18,7 @@ import { buildDayColumns } from '../dayColumns';
 
 export function AppointmentsScreen() {
   const navigation = useStackNavigation();
-  const isMultiColumn = useIsMultiColumn();
+  const { isTablet } = useScreenSize();
   const isOnline = useIsOnline();
   const [date, setDate] = useState(useToday());
   const dayQuery = useQueries({
@@ -45,16 +45,16 @@ export function AppointmentsScreen() {
         disabled: !isOnline,
         onPress: () => navigation.navigate('BookAppointment', { date }),
       }}
-      scrollable={!isMultiColumn}
+      scrollable={!isTablet}
       subtitle={formatDay(date)}
       title="Appointments"
     >
-      <DateSwitcher date={date} inline={isMultiColumn} onChange={setDate} />
+      <DateSwitcher date={date} inline={isTablet} onChange={setDate} />
       <QueryContent query={dayQuery}>
         {({ layout }) => {
           if (visibleBookings.length === 0) return <EmptyDay layout={layout} />;
           const columns = buildDayColumns(layout.staff, visibleBookings);
-          if (isMultiColumn) return <TimeGrid columns={columns} key={date} layout={layout} />;
+          if (isTablet) return <TimeGrid columns={columns} key={date} layout={layout} />;
           return <DayAgenda columns={columns} date={date} />;
         }}
       </QueryContent>

@@ -3,7 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { QueryFallback, Section } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
-import { SplitColumns } from '@/features/admin/front-desk/components/SplitColumns';
+import { SplitColumns } from '@/features/admin/components/SplitColumns';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocation } from '@/hooks/useLocation';
 import { type Appointment, getAppointmentCardDetailsOptions, moveAppointmentMutation } from '@/services/api';

@@ -1,16 +1,16 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import { Button, Card, Divider, Section } from '@/components/common';
+import { Section } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
 import { MissingRecordScreen } from '@/features/admin/components/MissingRecordScreen';
+import { SplitColumns } from '@/features/admin/components/SplitColumns';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { listAdminPlansOptions, type MembershipQuestion } from '@/services/api';
 
-import { Pane, Panes } from '../components/Panes';
+import { OverviewSection } from '../components/OverviewSection';
 import { PlanSummary } from '../components/PlanSummary';
 import { QuestionList } from '../components/QuestionList';
-import { RequiredPetFields } from '../components/RequiredPetFields';
 
 export function PlanDetailsScreen({ route }: StaticScreenProps<{ planId: string }>) {
   const navigation = useStackNavigation();
@@ -25,29 +25,22 @@ export function PlanDetailsScreen({ route }: StaticScreenProps<{ planId: string 
       primaryAction={{ icon: 'add', label: 'Add question', onPress: openQuestionEditor }}
       title="Membership plan"
     >
-      <Panes>
-        <Pane>
-          <Section title="Overview">
-            <Card>
-              <PlanSummary plan={plan} />
-              <Divider />
-              <RequiredPetFields fields={plan.requiredPetFields} />
-              <Button
-                icon="create-outline"
-                label="Edit plan"
-                onPress={() => navigation.navigate('PlanEditor', { plan })}
-                size="compact"
-                variant="soft"
-              />
-            </Card>
-          </Section>
-        </Pane>
-        <Pane>
+      <SplitColumns
+        left={
+          <OverviewSection
+            editLabel="Edit plan"
+            onEdit={() => navigation.navigate('PlanEditor', { plan })}
+            requiredPetFields={plan.requiredPetFields}
+          >
+            <PlanSummary plan={plan} />
+          </OverviewSection>
+        }
+        right={
           <Section title="Check-in questions">
             <QuestionList onEdit={openQuestionEditor} plan={plan} />
           </Section>
-        </Pane>
-      </Panes>
+        }
+      />
     </AdminScreen>
   );
 }

@@ -1,15 +1,15 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import { Button, Card, Divider, Notice, Section } from '@/components/common';
+import { Notice, Section } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
 import { MissingRecordScreen } from '@/features/admin/components/MissingRecordScreen';
+import { SplitColumns } from '@/features/admin/components/SplitColumns';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { type AdminAddOn, listAdminServicesOptions } from '@/services/api';
 
 import { AddOnList } from '../components/AddOnList';
-import { Pane, Panes } from '../components/Panes';
-import { RequiredPetFields } from '../components/RequiredPetFields';
+import { OverviewSection } from '../components/OverviewSection';
 import { ServiceSummary } from '../components/ServiceSummary';
 
 export function ServiceDetailsScreen({ route }: StaticScreenProps<{ serviceId: string }>) {
@@ -31,29 +31,22 @@ export function ServiceDetailsScreen({ route }: StaticScreenProps<{ serviceId: s
           tone="warning"
         />
       )}
-      <Panes>
-        <Pane>
-          <Section title="Overview">
-            <Card>
-              <ServiceSummary service={service} />
-              <Divider />
-              <RequiredPetFields fields={service.requiredPetFields} />
-              <Button
-                icon="create-outline"
-                label="Edit service"
-                onPress={() => navigation.navigate('ServiceEditor', { service })}
-                size="compact"
-                variant="soft"
-              />
-            </Card>
-          </Section>
-        </Pane>
-        <Pane>
+      <SplitColumns
+        left={
+          <OverviewSection
+            editLabel="Edit service"
+            onEdit={() => navigation.navigate('ServiceEditor', { service })}
+            requiredPetFields={service.requiredPetFields}
+          >
+            <ServiceSummary service={service} />
+          </OverviewSection>
+        }
+        right={
           <Section title="Add-ons">
             <AddOnList addOns={service.addOns} onEdit={openAddOnEditor} />
           </Section>
-        </Pane>
-      </Panes>
+        }
+      />
     </AdminScreen>
   );
 }

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Column, IllustratedMessage, Row, Tabs, Text } from '@/components/common';
 import { colors, radii, spacing } from '@/constants';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import type { Dashboard } from '@/services/api';
 
 import { ExpectedPetCard, HerePetCard, ReadyPetCard } from './BoardCards';
-import { useIsMultiColumn } from '../hooks/useIsMultiColumn';
 
 const COLUMN_NAMES = ['expected', 'here', 'ready'] as const;
 
@@ -19,7 +19,7 @@ const columnText = {
 };
 
 export function BoardColumns({ dashboard }: { dashboard: Dashboard }) {
-  const isMultiColumn = useIsMultiColumn();
+  const { isTablet } = useScreenSize();
   const [selectedName, setSelectedName] = useState<ColumnName>('expected');
 
   if (COLUMN_NAMES.every((name) => dashboard[name].length === 0)) {
@@ -31,7 +31,7 @@ export function BoardColumns({ dashboard }: { dashboard: Dashboard }) {
       />
     );
   }
-  if (!isMultiColumn) {
+  if (!isTablet) {
     const options = COLUMN_NAMES.map((name) => ({
       value: name,
       label: `${columnText[name].tabLabel} ${dashboard[name].length}`,

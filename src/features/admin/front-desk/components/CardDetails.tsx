@@ -4,15 +4,15 @@ import { Card, ErrorNotice, QueryContent, Section } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
 import { AnswerList } from '@/features/admin/components/AnswerList';
 import { ChangeHistory } from '@/features/admin/components/ChangeHistory';
+import { SplitColumns } from '@/features/admin/components/SplitColumns';
 import { PetPhotosSection } from '@/features/pets/components/PetPhotosSection';
 import type { BoardCardDetails } from '@/services/api';
 
+import { usePrimaryCardAction } from '../hooks/usePrimaryCardAction';
 import { ChargesSection } from './ChargesSection';
 import { OwnerContactsSection } from './OwnerContactsSection';
 import { PetOverviewCard } from './PetOverviewCard';
 import { ScheduleSection } from './ScheduleSection';
-import { SplitColumns } from './SplitColumns';
-import { usePrimaryCardAction } from '../hooks/usePrimaryCardAction';
 
 type CardDetailsProps = { title: string; query: UseQueryResult<BoardCardDetails> };
 

@@ -1,10 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Column, ErrorNotice, Notice, Row, StatCard } from '@/components/common';
+import { ErrorNotice, Notice, Row, StatCard } from '@/components/common';
 import { spacing } from '@/constants';
-import { useScreenSize } from '@/hooks/useScreenSize';
+import { SplitColumns } from '@/features/admin/components/SplitColumns';
 import type { ImportReport } from '@/services/api';
 
+import { formatOwnersAndPets } from '../importText';
 import { AnotherFileButton } from './AnotherFileButton';
 import { ImportAnswers } from './ImportAnswers';
 import { ImportColumns } from './ImportColumns';
@@ -12,12 +13,10 @@ import { ImportFrame, type ImportStepProps } from './ImportFrame';
 import { ImportNotices } from './ImportNotices';
 import { SampleOwners } from './SampleOwners';
 import { SkippedRows } from './SkippedRows';
-import { formatOwnersAndPets } from '../importText';
 
 type ImportPreviewProps = ImportStepProps & { report: ImportReport; onDone: () => void };
 
 export function ImportPreview({ job, report, onChooseFile, onDone }: ImportPreviewProps) {
-  const { isWide } = useScreenSize();
   const additions = formatOwnersAndPets(report.newOwnerCount, report.newPetCount);
   const duplicates = formatOwnersAndPets(report.existingOwnerCount, report.existingPetCount);
   const primaryAction = additions
@@ -43,18 +42,25 @@ export function ImportPreview({ job, report, onChooseFile, onDone }: ImportPrevi
       {!additions && !duplicates && (
         <Notice message="None of this file's rows can be imported." tone="warning" />
       )}
-      <Column gap="screen" style={[styles.sections, isWide && styles.wideSections]}>
-        <Column fill={isWide} gap="screen">
-          <SkippedRows report={report} />
-          <SampleOwners owners={report.sampleOwners} />
-          <ImportAnswers job={job} />
-          <ImportNotices notices={report.notices} />
-        </Column>
-        <Column fill={isWide} gap="screen">
-          <ImportColumns report={report} />
-          <AnotherFileButton onPress={onChooseFile} />
-        </Column>
-      </Column>
+      <View style={styles.sections}>
+        <SplitColumns
+          left={
+            <>
+              <SkippedRows report={report} />
+              <SampleOwners owners={report.sampleOwners} />
+              <ImportAnswers job={job} />
+              <ImportNotices notices={report.notices} />
+            </>
+          }
+          right={
+            <>
+              <ImportColumns report={report} />
+              <AnotherFileButton onPress={onChooseFile} />
+            </>
+          }
+          wideOnly
+        />
+      </View>
     </ImportFrame>
   );
 }
@@ -77,5 +83,4 @@ function ImportCounts({ report }: { report: ImportReport }) {
 
 const styles = StyleSheet.create({
   sections: { marginTop: spacing.sm },
-  wideSections: { flexDirection: 'row' },
 });

@@ -4,14 +4,13 @@ import { useState } from 'react';
 import {
   Button,
   Card,
-  Column,
   ErrorNotice,
   type IconName,
   IconTile,
+  LabeledValue,
   Notice,
   Row,
   Section,
-  Text,
 } from '@/components/common';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocation } from '@/hooks/useLocation';
@@ -67,16 +66,15 @@ export function OwnerContactSection({ owner }: { owner: OwnerDetails }) {
 
 function ContactLine({ icon, label, value }: { icon: IconName; label: string; value: string | null }) {
   return (
-    <Row accessible>
+    <Row>
       <IconTile icon={icon} size={40} tone={value ? 'primary' : 'neutral'} />
-      <Column fill gap="none">
-        <Text color="textMuted" variant="caption">
-          {label}
-        </Text>
-        <Text color={value ? 'text' : 'textMuted'} weight={value ? 'medium' : 'regular'}>
-          {value ?? 'The kiosk will ask'}
-        </Text>
-      </Column>
+      <LabeledValue
+        color={value ? 'text' : 'textMuted'}
+        fill
+        label={label}
+        value={value ?? 'The kiosk will ask'}
+        weight={value ? 'medium' : 'regular'}
+      />
     </Row>
   );
 }

@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { QueryContent } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
 import { ChangeHistory } from '@/features/admin/components/ChangeHistory';
-import { DetailColumns } from '@/features/admin/components/DetailColumns';
+import { SplitColumns } from '@/features/admin/components/SplitColumns';
 import { useLocation } from '@/hooks/useLocation';
 import { getOwnerDetailsOptions } from '@/services/api';
 import { formatDate } from '@/utils/dates';
@@ -28,14 +28,14 @@ export function OwnerDetailsScreen({ route }: StaticScreenProps<{ ownerId: strin
     >
       <QueryContent query={ownerQuery}>
         {(owner) => (
-          <DetailColumns
-            first={
+          <SplitColumns
+            left={
               <>
                 <OwnerContactSection owner={owner} />
                 <OwnerPetsSection owner={owner} />
               </>
             }
-            second={
+            right={
               <>
                 <UpcomingAppointmentsSection owner={owner} />
                 <OwnerMembershipsSection memberships={owner.memberships} />
@@ -43,6 +43,7 @@ export function OwnerDetailsScreen({ route }: StaticScreenProps<{ ownerId: strin
                 <ChangeHistory entries={owner.changes} />
               </>
             }
+            wideOnly
           />
         )}
       </QueryContent>

@@ -13,11 +13,11 @@ type PaymentRowProps = { payment: PaymentSummary; onPress: () => void };
 
 export function PaymentRow({ payment, onPress }: PaymentRowProps) {
   const { formatMoney, formatTime } = useFormatters();
-  const { isWide, isLarge } = useScreenSize();
+  const { isTablet } = useScreenSize();
   const { icon, tone } = paymentMethods[payment.method];
   const badge = getPaymentBadge(payment);
   const hasFailed = payment.status === 'failed';
-  const tabletDetails = isWide || isLarge ? [purposeLabels[payment.purpose], payment.receiptNumber] : [];
+  const tabletDetails = isTablet ? [purposeLabels[payment.purpose], payment.receiptNumber] : [];
 
   return (
     <Card onPress={onPress} style={styles.card}>

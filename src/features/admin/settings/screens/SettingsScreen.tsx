@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { QueryContent } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
-import { Pane, Panes } from '@/features/admin/catalog/components/Panes';
+import { SplitColumns } from '@/features/admin/components/SplitColumns';
 import { getLocationSettingsOptions } from '@/services/api';
 
 import { ExitKioskAction } from '../components/ExitKioskAction';
@@ -16,16 +16,20 @@ export function SettingsScreen() {
     <AdminScreen subtitle="For every device at this location" title="Settings">
       <QueryContent query={settingsQuery}>
         {(settings) => (
-          <Panes>
-            <Pane>
-              <SalonSettings settings={settings} />
-              <PaymentSettings settings={settings} />
-            </Pane>
-            <Pane>
-              <KioskSettings settings={settings} />
-              <ExitKioskAction />
-            </Pane>
-          </Panes>
+          <SplitColumns
+            left={
+              <>
+                <SalonSettings settings={settings} />
+                <PaymentSettings settings={settings} />
+              </>
+            }
+            right={
+              <>
+                <KioskSettings settings={settings} />
+                <ExitKioskAction />
+              </>
+            }
+          />
         )}
       </QueryContent>
     </AdminScreen>

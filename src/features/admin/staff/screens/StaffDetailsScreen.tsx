@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { Section } from '@/components/common';
 import { AdminScreen } from '@/components/layout';
-import { Pane, Panes } from '@/features/admin/catalog/components/Panes';
 import { MissingRecordScreen } from '@/features/admin/components/MissingRecordScreen';
+import { SplitColumns } from '@/features/admin/components/SplitColumns';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { listStaffOptions } from '@/services/api';
 
@@ -20,21 +20,23 @@ export function StaffDetailsScreen({ route }: StaticScreenProps<{ staffId: strin
 
   return (
     <AdminScreen title={staff.name}>
-      <Panes>
-        <Pane>
+      <SplitColumns
+        left={
           <Section title="Badge">
             <BadgeCard staffId={staff.id} />
           </Section>
-        </Pane>
-        <Pane>
-          <Section title="Profile">
-            <ProfileCard onEdit={() => navigation.navigate('StaffEditor', { staff })} staff={staff} />
-          </Section>
-          <Section title="Employment">
-            <EmploymentCard onDeleted={navigation.goBack} staff={staff} />
-          </Section>
-        </Pane>
-      </Panes>
+        }
+        right={
+          <>
+            <Section title="Profile">
+              <ProfileCard onEdit={() => navigation.navigate('StaffEditor', { staff })} staff={staff} />
+            </Section>
+            <Section title="Employment">
+              <EmploymentCard onDeleted={navigation.goBack} staff={staff} />
+            </Section>
+          </>
+        }
+      />
     </AdminScreen>
   );
 }
