@@ -12,7 +12,7 @@ type CardProps = PropsWithChildren<{
   style?: StyleProp<ViewStyle>;
 }>;
 
-type ChoiceCardProps = PropsWithChildren<{
+export type ChoiceCardProps = PropsWithChildren<{
   role: 'checkbox' | 'radio';
   selected: boolean;
   onPress: () => void;

@@ -1,6 +1,6 @@
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { CheckMark, ChoiceCard, ItemSummary } from '@/components/common';
+import { CheckMarkCard } from '@/components/common';
 
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './types';
@@ -14,9 +14,13 @@ export function CheckboxField<Values extends FieldValues, Parsed>({
   const { field, fieldState } = useController({ control, name });
   return (
     <FieldFrame error={fieldState.error?.message}>
-      <ChoiceCard onPress={() => field.onChange(!field.value)} role="checkbox" selected={field.value}>
-        <ItemSummary subtitle={hint} title={label} trailing={<CheckMark checked={field.value} />} />
-      </ChoiceCard>
+      <CheckMarkCard
+        onPress={() => field.onChange(!field.value)}
+        role="checkbox"
+        selected={field.value}
+        subtitle={hint}
+        title={label}
+      />
     </FieldFrame>
   );
 }

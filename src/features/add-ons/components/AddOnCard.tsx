@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Badge, Card, CheckMark, ChoiceCard, ItemSummary, Text } from '@/components/common';
+import { Badge, Card, CheckMarkCard, ItemSummary, Text } from '@/components/common';
 import { colors } from '@/constants';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { AddOnOffer, Assignment } from '@/services/api';
@@ -45,30 +45,21 @@ export function AddOnCard({
     );
   }
 
-  const trailing = (
-    <>
-      <Text weight="bold">{formatMoney(offer.price)}</Text>
-      {loading ? (
-        <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} />
-      ) : (
-        <CheckMark checked={selected} />
-      )}
-    </>
-  );
   return (
-    <ChoiceCard
+    <CheckMarkCard
       disabled={locked || loading || disabled}
+      indicator={
+        loading ? <ActivityIndicator aria-hidden color={colors.primary} style={styles.spinner} /> : undefined
+      }
       onPress={onPress}
       role="checkbox"
       selected={selected}
+      subtitle={joinDetails(duration, locked ? 'already started' : offer.duringService && 'no extra wait')}
+      title={offer.name}
+      trailing={<Text weight="bold">{formatMoney(offer.price)}</Text>}
     >
-      <ItemSummary
-        subtitle={joinDetails(duration, locked ? 'already started' : offer.duringService && 'no extra wait')}
-        title={offer.name}
-        trailing={trailing}
-      />
       {selected && assignment && <AssignmentRow assignment={assignment} />}
-    </ChoiceCard>
+    </CheckMarkCard>
   );
 }
 

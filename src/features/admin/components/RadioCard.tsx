@@ -1,15 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  Badge,
-  CheckMark,
-  ChoiceCard,
-  Column,
-  ItemSummary,
-  type ItemSummaryProps,
-  Section,
-} from '@/components/common';
+import { Badge, CheckMarkCard, Column, type ItemSummaryProps, Section } from '@/components/common';
 import { colors, radii } from '@/constants';
 
 type RadioCardProps = Pick<ItemSummaryProps, 'title' | 'subtitle' | 'leading'> & {
@@ -32,20 +24,15 @@ export function RadioSection({ title, children }: PropsWithChildren<{ title: str
 export function RadioCard({ selected, onPress, unavailableReason, ...summaryProps }: RadioCardProps) {
   const isUnavailable = unavailableReason !== undefined;
   return (
-    <ChoiceCard
+    <CheckMarkCard
       disabled={isUnavailable}
+      indicator={isUnavailable ? <Badge label={unavailableReason} tone="error" /> : undefined}
       onPress={onPress}
       role="radio"
       selected={selected}
       style={[styles.card, selected && styles.selected, isUnavailable && styles.unavailable]}
-    >
-      <ItemSummary
-        trailing={
-          isUnavailable ? <Badge label={unavailableReason} tone="error" /> : <CheckMark checked={selected} />
-        }
-        {...summaryProps}
-      />
-    </ChoiceCard>
+      {...summaryProps}
+    />
   );
 }
 

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Button, CallStaffButton, QueryFallback } from '@/components/common';
-import { StepScreen } from '@/components/layout';
+import { Button, CallStaffButton } from '@/components/common';
+import { QueryFallbackStep, StepScreen } from '@/components/layout';
 import { MyPetsButton } from '@/features/pets/components/MyPetsButton';
 import { useOpenFlow } from '@/hooks/useOpenFlow';
 import { useOwner } from '@/hooks/useOwner';
@@ -23,13 +23,13 @@ export function CheckInScreen() {
 
   if (!options) {
     return (
-      <StepScreen
-        footer={optionsQuery.isError && <CallStaffButton topic="check_in" />}
+      <QueryFallbackStep
+        query={optionsQuery}
+        skeletonCount={2}
         step={2}
         title={`Hi ${owner.firstName}!`}
-      >
-        <QueryFallback query={optionsQuery} skeletonCount={2} />
-      </StepScreen>
+        topic="check_in"
+      />
     );
   }
   return options.length === 0 ? <NothingBooked /> : <CheckInList options={options} />;

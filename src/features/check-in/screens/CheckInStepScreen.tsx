@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { CheckMark, ChoiceCard, ItemSummary } from '@/components/common';
+import { CheckMarkCard } from '@/components/common';
 import { AddOnsStep } from '@/features/add-ons/components/AddOnsStep';
 import { MissingDetailsGate } from '@/features/pets/components/MissingDetailsGate';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -65,13 +65,13 @@ function HouseholdQuestions({ draft, option }: { draft: CheckInDraft; option: Ch
       submitLabel={getSubmitLabel(recordAnswers(draft, answeredOptions, []))}
     >
       {planOptions.length > 1 && (
-        <ChoiceCard onPress={() => setIsForAll(!isForAll)} role="checkbox" selected={isForAll}>
-          <ItemSummary
-            subtitle={formatNameList(planOptions.map(({ pet }) => pet.name))}
-            title="Same answers for all"
-            trailing={<CheckMark checked={isForAll} />}
-          />
-        </ChoiceCard>
+        <CheckMarkCard
+          onPress={() => setIsForAll(!isForAll)}
+          role="checkbox"
+          selected={isForAll}
+          subtitle={formatNameList(planOptions.map(({ pet }) => pet.name))}
+          title="Same answers for all"
+        />
       )}
     </QuestionsStep>
   );

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { AmountRow, Button, CallStaffButton, Column, ErrorNotice, Notice } from '@/components/common';
+import { TaxRow } from '@/features/payments/components/TaxRow';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { checkOutVisit, type PaymentQuote } from '@/services/api';
 import { useIsOnline } from '@/stores/connectionStore';
@@ -43,7 +44,7 @@ export function CheckOutFooter({ groups }: { groups: PetVisits[] }) {
 function QuoteTotals({ quote }: { quote: PaymentQuote }) {
   return (
     <Column aria-live="polite" gap="none">
-      {!isZeroAmount(quote.tax) && <AmountRow amount={quote.tax} color="textMuted" label="Tax" />}
+      <TaxRow tax={quote.tax} />
       <AmountRow amount={quote.total} isTotal label="Total due" />
     </Column>
   );

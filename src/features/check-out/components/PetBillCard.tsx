@@ -1,15 +1,5 @@
-import {
-  AmountRow,
-  Badge,
-  CheckMark,
-  ChoiceCard,
-  Column,
-  Divider,
-  Icon,
-  ItemSummary,
-  Row,
-  Text,
-} from '@/components/common';
+import { Badge, CheckMarkCard, Column, Divider, Icon, Row, Text } from '@/components/common';
+import { LineItemRows } from '@/features/payments/components/LineItemRows';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { LineItem, Visit } from '@/services/api';
@@ -24,31 +14,21 @@ export function PetBillCard({ pet, visits, lineItems, selected, onPress }: PetBi
   const isReady = !unfinishedVisit && visits.some(({ readyAt }) => readyAt !== null);
 
   return (
-    <ChoiceCard onPress={onPress} role="checkbox" selected={selected}>
-      <ItemSummary
-        leading={<PetPortrait pet={pet} selected={selected} />}
-        subtitle={selected ? undefined : 'Staying for now'}
-        title={pet.name}
-        trailing={
-          <>
-            {isReady && <Badge label="Ready" tone="success" />}
-            <CheckMark checked={selected} />
-          </>
-        }
-      />
+    <CheckMarkCard
+      leading={<PetPortrait pet={pet} selected={selected} />}
+      onPress={onPress}
+      role="checkbox"
+      selected={selected}
+      subtitle={selected ? undefined : 'Staying for now'}
+      title={pet.name}
+      trailing={isReady && <Badge label="Ready" tone="success" />}
+    >
       <Divider />
       <Column gap="sm">
-        {lineItems.map(({ kind, description, amount }, index) => (
-          <AmountRow
-            amount={amount}
-            color={kind === 'coverage' ? 'success' : 'text'}
-            key={index}
-            label={description}
-          />
-        ))}
+        <LineItemRows lineItems={lineItems} />
       </Column>
       {unfinishedVisit && <NotReadyNote estimatedReadyAt={unfinishedVisit.estimatedReadyAt} />}
-    </ChoiceCard>
+    </CheckMarkCard>
   );
 }
 

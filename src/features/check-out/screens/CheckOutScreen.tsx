@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { CallStaffButton, QueryFallback } from '@/components/common';
-import { StepScreen } from '@/components/layout';
+import { QueryFallbackStep, StepScreen } from '@/components/layout';
 import { MyPetsButton } from '@/features/pets/components/MyPetsButton';
 import { useOwner } from '@/hooks/useOwner';
 import { listOwnerVisitsOptions } from '@/services/api';
@@ -26,11 +25,7 @@ export function CheckOutScreen() {
   if (visitsQuery.data?.length === 0) return <NoOpenVisits />;
   if (!quoteQuery.data) {
     const query = visitsQuery.data ? quoteQuery : visitsQuery;
-    return (
-      <StepScreen footer={query.isError && <CallStaffButton topic="check_out" />} step={2} title={TITLE}>
-        <QueryFallback query={query} skeletonCount={2} />
-      </StepScreen>
-    );
+    return <QueryFallbackStep query={query} skeletonCount={2} step={2} title={TITLE} topic="check_out" />;
   }
 
   const { lineItems } = quoteQuery.data;

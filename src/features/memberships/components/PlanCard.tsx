@@ -1,14 +1,4 @@
-import {
-  Badge,
-  CheckMark,
-  ChoiceCard,
-  Column,
-  Icon,
-  IconTile,
-  ItemSummary,
-  Row,
-  Text,
-} from '@/components/common';
+import { Badge, CheckMarkCard, Column, Icon, IconTile, Row, Text } from '@/components/common';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { MembershipPlan, Service } from '@/services/api';
 import { isZeroAmount } from '@/utils/money';
@@ -29,13 +19,14 @@ export function PlanCard({ plan, coveredServices, selected, onPress }: PlanCardP
   const breakEvenVisitCount = getBreakEvenVisitCount(plan, servicePrices);
 
   return (
-    <ChoiceCard onPress={onPress} role="radio" selected={selected}>
-      <ItemSummary
-        leading={<IconTile fill={selected ? 'surface' : undefined} icon="ribbon" tone="purple" />}
-        title={plan.name}
-        titleVariant="heading"
-        trailing={<CheckMark checked={selected} />}
-      />
+    <CheckMarkCard
+      leading={<IconTile fill={selected ? 'surface' : undefined} icon="ribbon" tone="purple" />}
+      onPress={onPress}
+      role="radio"
+      selected={selected}
+      title={plan.name}
+      titleVariant="heading"
+    >
       <Column gap="xs">
         <Row align="baseline" gap="sm" wrap>
           <Text variant="display">{isZeroAmount(plan.price) ? 'Free' : formatShortMoney(plan.price)}</Text>
@@ -57,6 +48,6 @@ export function PlanCard({ plan, coveredServices, selected, onPress }: PlanCardP
           <Badge label={`Pays for itself in ${formatCount(breakEvenVisitCount, 'visit')}`} tone="success" />
         </Row>
       )}
-    </ChoiceCard>
+    </CheckMarkCard>
   );
 }

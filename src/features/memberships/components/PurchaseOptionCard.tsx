@@ -1,4 +1,4 @@
-import { Badge, Card, CheckMark, ChoiceCard, ItemSummary, Row } from '@/components/common';
+import { Badge, Card, CheckMarkCard, ItemSummary, Row } from '@/components/common';
 import { DetailsBadge } from '@/features/pets/components/DetailsBadge';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import type { PurchaseOption } from '@/services/api';
@@ -27,18 +27,19 @@ export function PurchaseOptionCard({
     );
   }
   return (
-    <ChoiceCard onPress={onPress} role="checkbox" selected={selected}>
-      <ItemSummary
-        leading={<PetPortrait pet={pet} selected={selected} size={56} />}
-        title={pet.name}
-        titleVariant="heading"
-        trailing={<CheckMark checked={selected} />}
-      />
+    <CheckMarkCard
+      leading={<PetPortrait pet={pet} selected={selected} size={56} />}
+      onPress={onPress}
+      role="checkbox"
+      selected={selected}
+      title={pet.name}
+      titleVariant="heading"
+    >
       {missingFields.length > 0 && (
         <Row>
           <DetailsBadge isComplete={false} />
         </Row>
       )}
-    </ChoiceCard>
+    </CheckMarkCard>
   );
 }

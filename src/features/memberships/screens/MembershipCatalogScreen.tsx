@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Button, CallStaffButton, Column, IllustratedMessage, QueryFallback } from '@/components/common';
-import { StepScreen } from '@/components/layout';
+import { Button, CallStaffButton, Column, IllustratedMessage } from '@/components/common';
+import { QueryFallbackStep, StepScreen } from '@/components/layout';
 import { MyPetsButton } from '@/features/pets/components/MyPetsButton';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { listPlansOptions, listServicesOptions } from '@/services/api';
@@ -21,11 +21,7 @@ export function MembershipCatalogScreen() {
 
   if (!plans || !services) {
     const query = plans ? servicesQuery : plansQuery;
-    return (
-      <StepScreen footer={query.isError && <CallStaffButton topic="membership" />} step={2} title={TITLE}>
-        <QueryFallback query={query} skeletonCount={2} />
-      </StepScreen>
-    );
+    return <QueryFallbackStep query={query} skeletonCount={2} step={2} title={TITLE} topic="membership" />;
   }
 
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];

@@ -2,8 +2,9 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Button, CallStaffButton, IllustratedMessage, QueryFallback } from '@/components/common';
-import { StepScreen } from '@/components/layout';
+import { Button, CallStaffButton, IllustratedMessage } from '@/components/common';
+import { QueryFallbackStep, StepScreen } from '@/components/layout';
+import { AddPetButton } from '@/features/pets/components/AddPetButton';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOwner } from '@/hooks/useOwner';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -27,17 +28,13 @@ export function MembershipPetsScreen({ route }: StaticScreenProps<{ plan: Member
   const openNewPet = () => navigation.navigate('PetEditor', {});
 
   if (!query.data) {
-    return (
-      <StepScreen footer={query.isError && <CallStaffButton topic="membership" />} step={STEP} title={title}>
-        <QueryFallback query={query} skeletonCount={2} />
-      </StepScreen>
-    );
+    return <QueryFallbackStep query={query} skeletonCount={2} step={STEP} title={title} topic="membership" />;
   }
   if (query.data.length === 0) {
     return (
       <StepScreen
         contentHasTitle
-        footer={<Button icon="add" label="Add a pet" onPress={openNewPet} />}
+        footer={<AddPetButton size="regular" variant="primary" />}
         step={STEP}
         title={title}
       >

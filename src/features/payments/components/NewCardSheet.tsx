@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { Button, CheckMark, ChoiceCard, IconTile, ItemSummary } from '@/components/common';
+import { Button, CheckMarkCard, IconTile, ItemSummary } from '@/components/common';
 import { Sheet } from '@/components/modal';
 import { useFormatters } from '@/hooks/useFormatters';
 
-import { NewPinSheet } from './NewPinSheet';
-import type { TenderSheetProps } from './types';
 import type { EnteredCard } from '../hooks/usePaymentMethods';
 import { formatCard } from '../paymentText';
+import { NewPinSheet } from './NewPinSheet';
+import type { TenderSheetProps } from './types';
 
 type NewCardSheetProps = TenderSheetProps & { card: EnteredCard; onEnterCard: () => void };
 
@@ -48,13 +48,13 @@ export function NewCardSheet({ card, amount, onSubmit, onClose, onEnterCard }: N
           />
         }
       />
-      <ChoiceCard onPress={() => setSaveCard(!saveCard)} role="checkbox" selected={saveCard}>
-        <ItemSummary
-          subtitle="Next time, pay with a 4-digit PIN."
-          title="Save this card"
-          trailing={<CheckMark checked={saveCard} />}
-        />
-      </ChoiceCard>
+      <CheckMarkCard
+        onPress={() => setSaveCard(!saveCard)}
+        role="checkbox"
+        selected={saveCard}
+        subtitle="Next time, pay with a 4-digit PIN."
+        title="Save this card"
+      />
     </Sheet>
   );
 }

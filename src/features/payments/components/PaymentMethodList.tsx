@@ -1,8 +1,8 @@
-import { CheckMark, ChoiceCard, Column, type IconName, IconTile, ItemSummary } from '@/components/common';
+import { CheckMarkCard, Column, type IconName, IconTile } from '@/components/common';
 
-import { RemoveCardButton } from './RemoveCardButton';
 import type { PaymentMethod } from '../hooks/usePaymentMethods';
 import { formatCard } from '../paymentText';
+import { RemoveCardButton } from './RemoveCardButton';
 
 type PaymentMethodListProps = {
   methods: PaymentMethod[];
@@ -40,14 +40,14 @@ function PaymentMethodCard({ method, selected, onPress }: PaymentMethodCardProps
   const { icon, title, subtitle } = describeMethod(method);
   const tone = method.kind === 'desk' ? 'success' : 'primary';
   return (
-    <ChoiceCard onPress={onPress} role="radio" selected={selected}>
-      <ItemSummary
-        leading={<IconTile fill={selected ? 'surface' : undefined} icon={icon} tone={tone} />}
-        subtitle={subtitle}
-        title={title}
-        trailing={<CheckMark checked={selected} />}
-      />
-    </ChoiceCard>
+    <CheckMarkCard
+      leading={<IconTile fill={selected ? 'surface' : undefined} icon={icon} tone={tone} />}
+      onPress={onPress}
+      role="radio"
+      selected={selected}
+      subtitle={subtitle}
+      title={title}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import { AmountRow, Card, Column } from '@/components/common';
 import type { PaymentQuote } from '@/services/api';
-import { isZeroAmount } from '@/utils/money';
+
+import { TaxRow } from './TaxRow';
 
 export function PlanOrderSummary({ quote }: { quote: PaymentQuote }) {
   return (
@@ -9,7 +10,7 @@ export function PlanOrderSummary({ quote }: { quote: PaymentQuote }) {
         {quote.lineItems.map(({ petId, petName, description, amount }) => (
           <AmountRow amount={amount} key={petId} label={`${description} for ${petName}`} />
         ))}
-        {!isZeroAmount(quote.tax) && <AmountRow amount={quote.tax} color="textMuted" label="Tax" />}
+        <TaxRow tax={quote.tax} />
       </Column>
     </Card>
   );

@@ -2,8 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { CallStaffButton, QueryFallback } from '@/components/common';
-import { StepScreen } from '@/components/layout';
+import { QueryFallbackStep } from '@/components/layout';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import type { Payment, PaymentQuote } from '@/services/api';
 
@@ -38,13 +37,7 @@ export function PaymentScreen({ route }: StaticScreenProps<PaymentParams>) {
 
   if (!quote) {
     return (
-      <StepScreen
-        footer={quoteQuery.isError && <CallStaffButton topic="payment" />}
-        step={getPaymentStep()}
-        title={PAYMENT_TITLE}
-      >
-        <QueryFallback query={quoteQuery} />
-      </StepScreen>
+      <QueryFallbackStep query={quoteQuery} step={getPaymentStep()} title={PAYMENT_TITLE} topic="payment" />
     );
   }
   return (

@@ -12,6 +12,7 @@ import { listOwnerMembershipsOptions } from '@/services/api';
 import { resetSession } from '@/services/session';
 import { useSessionStore } from '@/stores/sessionStore';
 
+import { AddPetButton } from '../components/AddPetButton';
 import { PetCard } from '../components/PetCard';
 import { usePets } from '../hooks/usePets';
 
@@ -26,7 +27,7 @@ export function PetListScreen() {
   return (
     <StepScreen
       contentHasTitle={petCount === 0}
-      footer={petCount === 0 ? <Button icon="add" label="Add a pet" onPress={openNewPet} /> : <NextActions />}
+      footer={petCount === 0 ? <AddPetButton size="regular" variant="primary" /> : <NextActions />}
       scrollable={!petCount}
       step={2}
       subtitle="Tap a pet to add details or a photo."

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 
-import { CheckMark, ChoiceCard, Column, IconTile, ItemSummary } from '@/components/common';
+import { CheckMarkCard, Column, IconTile } from '@/components/common';
 import { SubmitButton, TextField } from '@/components/form';
 import { StepScreen } from '@/components/layout';
 import { useApiForm } from '@/hooks/useApiForm';
@@ -50,19 +50,15 @@ export function NameDeviceScreen({ route }: NameDeviceScreenProps) {
         {ROLE_OPTIONS.map(({ role, icon, title, subtitle }) => {
           const isSelected = roleField.value === role;
           return (
-            <ChoiceCard
+            <CheckMarkCard
               key={role}
+              leading={<IconTile icon={icon} tone={isSelected ? 'plain' : 'primary'} />}
               onPress={() => roleField.onChange(role)}
               role="radio"
               selected={isSelected}
-            >
-              <ItemSummary
-                leading={<IconTile icon={icon} tone={isSelected ? 'plain' : 'primary'} />}
-                subtitle={subtitle}
-                title={title}
-                trailing={<CheckMark checked={isSelected} />}
-              />
-            </ChoiceCard>
+              subtitle={subtitle}
+              title={title}
+            />
           );
         })}
       </Column>

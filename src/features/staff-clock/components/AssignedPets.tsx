@@ -3,10 +3,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import {
   Badge,
   Button,
-  Card,
+  EmptySectionCard,
   ErrorNotice,
-  IconTile,
-  ItemSummary,
   ListGroup,
   ListRow,
   Skeleton,
@@ -30,13 +28,10 @@ export function AssignedPets() {
   if (!pets) return error ? <ErrorNotice error={error} onRetry={refetch} /> : <Skeleton cardCount={1} />;
   if (pets.length === 0) {
     return (
-      <Card>
-        <ItemSummary
-          leading={<IconTile icon="paw" />}
-          subtitle="Bookings and walk-ins show here."
-          title="No pets yet"
-        />
-      </Card>
+      <EmptySectionCard
+        heading={{ title: 'No pets yet', icon: 'paw' }}
+        message="Bookings and walk-ins show here."
+      />
     );
   }
   return (

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { CallStaffButton, QueryFallback } from '@/components/common';
-import { StepScreen } from '@/components/layout';
+import { QueryFallbackStep } from '@/components/layout';
 import { usePets } from '@/features/pets/hooks/usePets';
 import { getNextOpeningOptions } from '@/services/api';
 
@@ -17,11 +16,7 @@ export function WalkInScreen() {
 
   if (opening?.start === null) return <NoOpenings reason={opening.unavailability?.reason} />;
   if (!pets) {
-    return (
-      <StepScreen footer={petsQuery.isError && <CallStaffButton topic="walk_in" />} step={2} title="Walk-in">
-        <QueryFallback query={petsQuery} />
-      </StepScreen>
-    );
+    return <QueryFallbackStep query={petsQuery} step={2} title="Walk-in" topic="walk_in" />;
   }
 
   const onlyPet = pets.length === 1 ? pets[0] : undefined;

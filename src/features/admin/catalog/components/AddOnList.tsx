@@ -1,4 +1,4 @@
-import { IconTile, ListGroup, ListRow, Text } from '@/components/common';
+import { EmptySectionCard, ListGroup, ListRow, Text } from '@/components/common';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { AdminAddOn } from '@/services/api';
 import { formatDuration } from '@/utils/dates';
@@ -9,15 +9,16 @@ type AddOnListProps = { addOns: AdminAddOn[]; onEdit: (addOn: AdminAddOn) => voi
 
 export function AddOnList({ addOns, onEdit }: AddOnListProps) {
   const { formatShortMoney } = useFormatters();
+  if (addOns.length === 0) {
+    return (
+      <EmptySectionCard
+        heading={{ title: 'No add-ons yet', icon: 'sparkles', tone: 'warning' }}
+        message="Add extras, like a nail trim, for owners to pick at check-in."
+      />
+    );
+  }
   return (
     <ListGroup>
-      {addOns.length === 0 && (
-        <ListRow
-          leading={<IconTile icon="sparkles" tone="warning" />}
-          subtitle="Add extras, like a nail trim, for owners to pick at check-in."
-          title="No add-ons yet"
-        />
-      )}
       {addOns.map((addOn) => (
         <ListRow
           key={addOn.id}

@@ -1,7 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, ErrorNotice, IconButton, IconTile, ListGroup, ListRow, Row } from '@/components/common';
+import {
+  Column,
+  EmptySectionCard,
+  ErrorNotice,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Row,
+} from '@/components/common';
 import { spacing } from '@/constants';
 import { type MembershipPlan, type MembershipQuestion, reorderQuestions } from '@/services/api';
 import { waitForRefetch } from '@/services/queryClient';
@@ -28,17 +36,18 @@ export function QuestionList({ plan, onEdit }: QuestionListProps) {
     saveOrder.mutate(orderedQuestions);
   }
 
+  if (questions.length === 0) {
+    return (
+      <EmptySectionCard
+        heading={{ title: 'No questions yet', icon: 'chatbubbles' }}
+        message="Ask members what your staff need to know at each drop-off."
+      />
+    );
+  }
   return (
     <>
       <ErrorNotice error={saveOrder.error} />
       <ListGroup>
-        {questions.length === 0 && (
-          <ListRow
-            leading={<IconTile icon="chatbubbles" />}
-            subtitle="Ask members what your staff need to know at each drop-off."
-            title="No questions yet"
-          />
-        )}
         {questions.map((question, index) => (
           <Row gap="xs" key={question.id}>
             <View style={styles.moveButtons}>

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
 import { AmountRow, Button, Card, Column, Divider, Section, Text } from '@/components/common';
+import { LineItemRows } from '@/features/payments/components/LineItemRows';
+import { TaxRow } from '@/features/payments/components/TaxRow';
 import type { BoardVisit, Quote } from '@/services/api';
 import { isZeroAmount } from '@/utils/money';
 
@@ -16,15 +18,8 @@ export function ChargesSection({ visit, quote }: { visit: BoardVisit; quote: Quo
     <Section title="Charges">
       <Card>
         <Column gap="sm">
-          {quote.lineItems.map(({ description, amount }, index) => (
-            <AmountRow
-              amount={amount}
-              color={Number(amount) < 0 ? 'success' : undefined}
-              key={index}
-              label={description}
-            />
-          ))}
-          {!isZeroAmount(quote.tax) && <AmountRow amount={quote.tax} color="textMuted" label="Tax" />}
+          <LineItemRows lineItems={quote.lineItems} />
+          <TaxRow tax={quote.tax} />
         </Column>
         <Divider />
         <AmountRow amount={quote.total} isTotal label="Total due" />

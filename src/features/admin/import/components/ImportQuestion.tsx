@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { Button, CheckMark, ChoiceCard, Column, ErrorNotice, ItemSummary, Text } from '@/components/common';
+import { Button, CheckMarkCard, Column, ErrorNotice, Text } from '@/components/common';
 
+import { type ImportOptionName, importQuestions } from '../importQuestions';
 import { AnotherFileButton } from './AnotherFileButton';
 import { ImportFrame, type ImportStepProps } from './ImportFrame';
-import { type ImportOptionName, importQuestions } from '../importQuestions';
 
 type ImportQuestionProps = ImportStepProps & { optionName: ImportOptionName };
 
@@ -33,18 +33,14 @@ export function ImportQuestion({ job, optionName, onChooseFile }: ImportQuestion
       </Column>
       <Column aria-label={prompt} gap="sm" role="radiogroup">
         {choices.map(({ value, label, example }) => (
-          <ChoiceCard
+          <CheckMarkCard
             key={value}
             onPress={() => setSelectedValue(value)}
             role="radio"
             selected={value === selectedValue}
-          >
-            <ItemSummary
-              subtitle={example}
-              title={label}
-              trailing={<CheckMark checked={value === selectedValue} />}
-            />
-          </ChoiceCard>
+            subtitle={example}
+            title={label}
+          />
         ))}
       </Column>
       <AnotherFileButton onPress={onChooseFile} />

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
-import { Button, Section } from '@/components/common';
+import { Button, EmptySectionCard, Section } from '@/components/common';
 import { PetCard } from '@/features/pets/components/PetCard';
 import type { OwnerDetails } from '@/services/api';
 
-import { EmptySectionCard } from './EmptySectionCard';
 import { PetFormSheet } from './PetFormSheet';
 
 export function OwnerPetsSection({ owner }: { owner: OwnerDetails }) {

@@ -1,11 +1,9 @@
-import { Button, ListGroup, ListRow, Section } from '@/components/common';
+import { Button, EmptySectionCard, ListGroup, ListRow, Section } from '@/components/common';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import type { OwnerDetails } from '@/services/api';
 import { joinDetails } from '@/utils/text';
-
-import { EmptySectionCard } from './EmptySectionCard';
 
 export function UpcomingAppointmentsSection({ owner }: { owner: OwnerDetails }) {
   const navigation = useStackNavigation();

@@ -1,12 +1,18 @@
-import { Badge, Button, ListGroup, ListRow, QueryContent, Section } from '@/components/common';
+import {
+  Badge,
+  Button,
+  EmptySectionCard,
+  ListGroup,
+  ListRow,
+  QueryContent,
+  Section,
+} from '@/components/common';
 import { AnswerList } from '@/features/admin/components/AnswerList';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { listVisitHistory, listVisitHistoryInfiniteQueryKey, type Visit } from '@/services/api';
 import { joinDetails } from '@/utils/text';
-
-import { EmptySectionCard } from './EmptySectionCard';
 
 export function VisitHistorySection({ ownerId }: { ownerId: string }) {
   const path = { owner_id: ownerId };

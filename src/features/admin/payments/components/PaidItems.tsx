@@ -1,4 +1,6 @@
 import { AmountRow, Card, Column, Divider, Section, Text } from '@/components/common';
+import { LineItemRows } from '@/features/payments/components/LineItemRows';
+import { TaxRow } from '@/features/payments/components/TaxRow';
 import type { PaymentDetails } from '@/services/api';
 import { isZeroAmount } from '@/utils/money';
 
@@ -13,22 +15,13 @@ export function PaidItems({ payment }: { payment: PaymentDetails }) {
         {[...petNamesById].map(([petId, petName]) => (
           <Column gap="xs" key={petId}>
             <Text weight="bold">{petName}</Text>
-            {lineItems
-              .filter((lineItem) => lineItem.petId === petId)
-              .map((lineItem, index) => (
-                <AmountRow
-                  amount={lineItem.amount}
-                  color={lineItem.kind === 'coverage' ? 'success' : 'text'}
-                  key={index}
-                  label={lineItem.description}
-                />
-              ))}
+            <LineItemRows lineItems={lineItems.filter((lineItem) => lineItem.petId === petId)} />
           </Column>
         ))}
         <Divider />
         <Column gap="xs">
           {subtotal !== amount && <AmountRow amount={subtotal} color="textMuted" label="Subtotal" />}
-          {!isZeroAmount(tax) && <AmountRow amount={tax} color="textMuted" label="Tax" />}
+          <TaxRow tax={tax} />
           {!isZeroAmount(tip) && <AmountRow amount={tip} color="textMuted" label="Tip" />}
           <AmountRow amount={amount} isTotal label="Total" />
         </Column>
