@@ -12,7 +12,7 @@ import type { z } from 'zod';
 import { getApiError } from '@/services/api';
 import { getIssueMessage } from '@/utils/validation';
 
-type ApiFormOptions<Values extends FieldValues, Parsed, Result> = {
+export type ApiFormOptions<Values extends FieldValues, Parsed, Result> = {
   schema: z.ZodType<Parsed, Values>;
   defaultValues: DefaultValues<NoInfer<Values>>;
   /** Sends the parsed values. A rejection keeps what was typed and is shown inline. */
@@ -25,6 +25,8 @@ export type FormSubmission = {
   submit: () => Promise<void>;
   isSubmitting: boolean;
   hasUnsavedChanges: boolean;
+  /** A submission was attempted, and some field still has an error. */
+  hasInvalidFields: boolean;
   /** The latest failure that belongs to no field, for an `ErrorNotice`. */
   submitError: unknown;
   /** Calls `navigate` without the question about unsaved changes, as after deleting the edited record. */
@@ -101,6 +103,7 @@ export function useApiForm<Values extends FieldValues, Parsed extends FieldValue
     },
     isSubmitting: formState.isSubmitting,
     hasUnsavedChanges: formState.isDirty,
+    hasInvalidFields: Object.keys(formState.errors).length > 0 && formState.isSubmitted,
     submitError,
     exitForm,
   };

@@ -3,11 +3,11 @@ import type { FieldValues } from 'react-hook-form';
 
 import { waitForRefetch } from '@/services/queryClient';
 
-import { type ApiForm, useApiForm } from './useApiForm';
+import { type ApiForm, type ApiFormOptions, useApiForm } from './useApiForm';
 
 /** A `useApiForm` that calls `onSuccess` only once the open lists hold what `onSubmit` saved. */
 export function useRecordForm<Values extends FieldValues, Parsed extends FieldValues, Result>(
-  options: Parameters<typeof useApiForm<Values, Parsed, Result>>[0],
+  options: ApiFormOptions<Values, Parsed, Result>,
 ): ApiForm<Values, Parsed> {
   const saveRecord = useMutation({ mutationFn: options.onSubmit });
 

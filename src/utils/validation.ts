@@ -25,6 +25,12 @@ export const decimalText = z
   .regex(/^\d+(\.\d+|,\d{1,2})?$/, 'Enter a number like 12.5.')
   .transform((text) => text.replace(',', '.'));
 
+/** As `decimalText`, except that blank text becomes null. */
+export const nullableDecimalText = z
+  .string()
+  .transform((text) => text.trim() || null)
+  .pipe(decimalText.nullable());
+
 /** Typed text as an integer. Pipe it into the generated schema's field to apply the server's bounds. */
 export const integerText = z
   .string()

@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { type Location, type Pet, type PetInput, zPetInput } from '@/services/api';
-import { decimalText } from '@/utils/validation';
+import { nullableDecimalText } from '@/utils/validation';
 
 import { convertFromKilograms, convertToKilograms } from './weight';
 
@@ -9,10 +9,9 @@ import { convertFromKilograms, convertToKilograms } from './weight';
 export type PetFormValues = Omit<PetInput, 'weightKg'> & { weightKg: string };
 
 export function buildPetFormSchema(weightUnit: Location['weightUnit']): z.ZodType<PetInput, PetFormValues> {
-  const weightKg = z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(decimalText.transform((weight) => convertToKilograms(weight, weightUnit)).nullable());
+  const weightKg = nullableDecimalText.transform(
+    (weight) => weight && convertToKilograms(weight, weightUnit),
+  );
   return zPetInput.extend({ weightKg });
 }
 

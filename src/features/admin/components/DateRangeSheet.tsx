@@ -33,7 +33,7 @@ export function DateRangeSheet({ range, onSelect, onClose }: DateRangeSheetProps
 
   return (
     <Sheet
-      footer={<SubmitButton form={form} label="Show these dates" />}
+      footer={<SubmitButton form={form} invalidMessage="Check the dates above." label="Show these dates" />}
       onClose={onClose}
       title="Choose dates"
     >

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 
-import { Card, Column, Divider, ItemSummary, Notice } from '@/components/common';
+import { Card, Column, Divider, ItemSummary } from '@/components/common';
 import { SubmitButton } from '@/components/form';
 import { StepScreen } from '@/components/layout';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
@@ -8,8 +8,8 @@ import { useApiForm } from '@/hooks/useApiForm';
 import type { AnswerInput, MembershipQuestion, PetSummary } from '@/services/api';
 import { formatCount } from '@/utils/text';
 
-import { QuestionField } from './QuestionField';
 import { buildAnswerSchema, getDefaultAnswerValues, listAnswers } from '../answerForm';
+import { QuestionField } from './QuestionField';
 
 type QuestionsStepProps = PropsWithChildren<{
   pet: PetSummary;
@@ -35,19 +35,10 @@ export function QuestionsStep({
     onSuccess: onSubmit,
   });
   const errorCount = Object.keys(form.formState.errors).length;
-
-  // An unanswered question can be scrolled out of view, so the footer reports it too.
-  const footer = (
-    <>
-      {errorCount > 0 && (
-        <Notice message={`Please answer ${formatCount(errorCount, 'more question')}.`} tone="error" />
-      )}
-      <SubmitButton form={form} label={submitLabel} />
-    </>
-  );
+  const invalidMessage = `Please answer ${formatCount(errorCount, 'more question')}.`;
   return (
     <StepScreen
-      footer={footer}
+      footer={<SubmitButton form={form} invalidMessage={invalidMessage} label={submitLabel} />}
       hasUnsavedChanges={form.hasUnsavedChanges}
       step={3}
       subtitle="Your answers go to the staff on duty."

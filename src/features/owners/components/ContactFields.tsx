@@ -1,7 +1,6 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { Column, Row } from '@/components/common';
-import { type FieldProps, TextField } from '@/components/form';
+import { type FieldProps, FieldRow, TextField } from '@/components/form';
 import type { OwnerInput } from '@/services/api';
 
 type ContactFieldProps<Values extends FieldValues, Parsed> = Omit<FieldProps<Values, Parsed>, 'label'> & {
@@ -51,14 +50,10 @@ export function ContactFields<Values extends ContactValues, Parsed>({
 
   return (
     <>
-      <Row align="flex-start">
-        <Column fill>
-          <TextField autoCapitalize="words" label="First name" {...getFieldProps('firstName', 'lastName')} />
-        </Column>
-        <Column fill>
-          <TextField autoCapitalize="words" label="Last name" {...getFieldProps('lastName', 'phone')} />
-        </Column>
-      </Row>
+      <FieldRow>
+        <TextField autoCapitalize="words" label="First name" {...getFieldProps('firstName', 'lastName')} />
+        <TextField autoCapitalize="words" label="Last name" {...getFieldProps('lastName', 'phone')} />
+      </FieldRow>
       <TextField keyboardType="phone-pad" label="Phone" {...getFieldProps('phone', 'email')} />
       <EmailField {...getFieldProps('email', 'emergencyContact')} />
       <EmergencyContactField {...getFieldProps('emergencyContact')} />

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -14,7 +13,7 @@ import {
 import { SubmitButton } from '@/components/form';
 import { StepScreen } from '@/components/layout';
 import { useToday } from '@/hooks/useWallClock';
-import { type Pet, updatePetMutation } from '@/services/api';
+import { type Pet, updatePet } from '@/services/api';
 
 import { usePetForm } from '../hooks/usePetForm';
 import { usePets } from '../hooks/usePets';
@@ -62,13 +61,12 @@ function MissingDetailsForm({
   onSaved,
 }: MissingDetailsFormProps) {
   const today = useToday();
-  const updatePet = useMutation(updatePetMutation());
   const form = usePetForm({
     pet,
     getFieldErrors: (details) => getGateErrors(details, fields, today),
     savePet: (details) => {
       const body = Object.fromEntries(fields.map((field) => [field, details[field]]));
-      return updatePet.mutateAsync({ path: { pet_id: pet.id }, body });
+      return updatePet({ path: { pet_id: pet.id }, body });
     },
     onSaved,
   });

@@ -1,7 +1,7 @@
-import { type ApiForm, useApiForm } from '@/hooks/useApiForm';
+import type { ApiForm } from '@/hooks/useApiForm';
 import { useLocation } from '@/hooks/useLocation';
+import { useRecordForm } from '@/hooks/useRecordForm';
 import type { Pet, PetInput } from '@/services/api';
-import { waitForRefetch } from '@/services/queryClient';
 
 import { buildPetFormSchema, getPetFormValues, type PetFormValues } from '../petFormSchema';
 import type { PetFieldName } from '../petText';
@@ -11,7 +11,7 @@ export type PetForm = ApiForm<PetFormValues, PetInput>;
 type PetFormOptions = {
   /** The pet to edit; undefined for a new one. */
   pet: Pet | undefined;
-  savePet: (details: PetInput) => Promise<Pet>;
+  savePet: (details: PetInput) => Promise<{ data: Pet }>;
   onSaved: (savedPet: Pet) => void;
   /** Returns further errors, beyond those of the API's schema. */
   getFieldErrors?: (details: PetInput) => { field: PetFieldName; message: string }[];
@@ -25,14 +25,10 @@ export function usePetForm({ pet, savePet, onSaved, getFieldErrors }: PetFormOpt
     );
   });
 
-  return useApiForm({
+  return useRecordForm({
     schema,
     defaultValues: getPetFormValues(pet, weightUnit),
-    onSubmit: async (details) => {
-      const savedPet = await savePet(details);
-      await waitForRefetch();
-      return savedPet;
-    },
-    onSuccess: onSaved,
+    onSubmit: savePet,
+    onSuccess: ({ data }) => onSaved(data),
   });
 }

@@ -1,5 +1,4 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 
 import { SubmitButton } from '@/components/form';
@@ -7,7 +6,7 @@ import { StepScreen } from '@/components/layout';
 import { DestructiveAction } from '@/components/modal';
 import { useOwner } from '@/hooks/useOwner';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { archivePet, createPetMutation, type Pet, updatePetMutation } from '@/services/api';
+import { archivePet, createPet, type Pet, updatePet } from '@/services/api';
 
 import { PetFields } from '../components/PetFields';
 import { PetPhotosSection } from '../components/PetPhotosSection';
@@ -17,14 +16,10 @@ export function PetEditorScreen({ route }: StaticScreenProps<{ pet?: Pet }>) {
   const { pet } = route.params;
   const navigation = useStackNavigation();
   const owner = useOwner();
-  const createPet = useMutation(createPetMutation());
-  const updatePet = useMutation(updatePetMutation());
   const form = usePetForm({
     pet,
     savePet: (body) =>
-      pet
-        ? updatePet.mutateAsync({ path: { pet_id: pet.id }, body })
-        : createPet.mutateAsync({ path: { owner_id: owner.id }, body }),
+      pet ? updatePet({ path: { pet_id: pet.id }, body }) : createPet({ path: { owner_id: owner.id }, body }),
     onSaved: navigation.goBack,
   });
   const name = useWatch({ control: form.control, name: 'name' }).trim();

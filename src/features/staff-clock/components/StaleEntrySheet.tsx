@@ -1,13 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
 import { Text } from '@/components/common';
 import { ChoiceField, DateTimeField, FormSheet } from '@/components/form';
-import { useApiForm } from '@/hooks/useApiForm';
 import { useLocation } from '@/hooks/useLocation';
-import { recordClockEventMutation, type StaleEntry } from '@/services/api';
-import { waitForRefetch } from '@/services/queryClient';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { recordClockEvent, type StaleEntry } from '@/services/api';
 import { addDays, formatClockTime, formatDay } from '@/utils/dates';
 import { getInstant, getWallClock } from '@/utils/timeZones';
 
@@ -19,15 +17,13 @@ type StaleEntrySheetProps = { staleEntry: StaleEntry; onClose: () => void };
 /** Asks for the real end time of an entry whose clock-out was forgotten. */
 export function StaleEntrySheet({ staleEntry, onClose }: StaleEntrySheetProps) {
   const { timezone } = useLocation();
-  const recordEvent = useMutation(recordClockEventMutation());
   const start = getWallClock(staleEntry.clockIn, timezone);
-  const form = useApiForm({
+  const form = useRecordForm({
     schema,
     defaultValues: { date: start.date, staleClockOut: '' },
     onSubmit: async ({ date, staleClockOut: time }) => {
       const staleClockOut = getInstant({ date, time }, timezone);
-      await recordEvent.mutateAsync({ body: { eventId: randomUUID(), action: 'out', staleClockOut } });
-      await waitForRefetch();
+      await recordClockEvent({ body: { eventId: randomUUID(), action: 'out', staleClockOut } });
     },
     onSuccess: onClose,
   });

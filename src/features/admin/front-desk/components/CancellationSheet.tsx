@@ -1,27 +1,19 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { Text } from '@/components/common';
 import { FormSheet, TextField } from '@/components/form';
-import { useApiForm } from '@/hooks/useApiForm';
-import {
-  type Appointment,
-  type BoardOwner,
-  cancelAppointmentMutation,
-  zBookingCancellation,
-} from '@/services/api';
-import { waitForRefetch } from '@/services/queryClient';
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { type Appointment, type BoardOwner, cancelAppointment, zBookingCancellation } from '@/services/api';
 
 type CancellationSheetProps = { appointment: Appointment; owner: BoardOwner; onClose: () => void };
 
 export function CancellationSheet({ appointment, owner, onClose }: CancellationSheetProps) {
-  const cancelAppointment = useMutation(cancelAppointmentMutation());
-  const form = useApiForm({
+  const form = useRecordForm({
     schema: zBookingCancellation,
     defaultValues: { reason: '' },
     onSubmit: ({ reason }) =>
-      cancelAppointment
-        .mutateAsync({ path: { appointment_id: appointment.id }, body: { reason: reason?.trim() || null } })
-        .then(waitForRefetch),
+      cancelAppointment({
+        path: { appointment_id: appointment.id },
+        body: { reason: reason?.trim() || null },
+      }),
     onSuccess: onClose,
   });
 

@@ -1,32 +1,24 @@
-import { useMutation } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { Text } from '@/components/common';
 import { FormSheet, TextField } from '@/components/form';
-import { useApiForm } from '@/hooks/useApiForm';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocation } from '@/hooks/useLocation';
-import { adjustVisitPriceMutation, type BoardVisit, zPriceAdjustment } from '@/services/api';
-import { waitForRefetch } from '@/services/queryClient';
-import { decimalText } from '@/utils/validation';
-
-const nullableDecimalText = z
-  .string()
-  .transform((text) => text.trim() || null)
-  .pipe(decimalText.nullable());
+import { useRecordForm } from '@/hooks/useRecordForm';
+import { adjustVisitPrice, type BoardVisit, zPriceAdjustment } from '@/services/api';
+import { decimalText, nullableDecimalText } from '@/utils/validation';
 
 export function PriceAdjustmentSheet({ visit, onClose }: { visit: BoardVisit; onClose: () => void }) {
   const { currency } = useLocation();
   const { formatMoney } = useFormatters();
-  const adjustPrice = useMutation(adjustVisitPriceMutation());
   const isAdjusted = visit.adjustedPrice !== null;
-  const form = useApiForm({
+  const form = useRecordForm({
     schema: zPriceAdjustment.extend({
       price: isAdjusted ? nullableDecimalText : decimalText,
       reason: z.string().trim().pipe(zPriceAdjustment.shape.reason),
     }),
     defaultValues: { price: visit.adjustedPrice ?? '', reason: '' },
-    onSubmit: (body) => adjustPrice.mutateAsync({ path: { visit_id: visit.id }, body }).then(waitForRefetch),
+    onSubmit: (body) => adjustVisitPrice({ path: { visit_id: visit.id }, body }),
     onSuccess: onClose,
   });
   const usualPriceText =

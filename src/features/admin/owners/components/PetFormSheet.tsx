@@ -1,11 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { FormSheet } from '@/components/form';
 import { DestructiveAction } from '@/components/modal';
 import { PetFields } from '@/features/pets/components/PetFields';
 import { PetPhotosSection } from '@/features/pets/components/PetPhotosSection';
 import { usePetForm } from '@/features/pets/hooks/usePetForm';
-import { archiveOwnerPet, createOwnerPetMutation, type Pet, updateOwnerPetMutation } from '@/services/api';
+import { archiveOwnerPet, createOwnerPet, type Pet, updateOwnerPet } from '@/services/api';
 
 type PetFormSheetProps = {
   ownerId: string;
@@ -16,14 +14,12 @@ type PetFormSheetProps = {
 };
 
 export function PetFormSheet({ ownerId, pet, onSaved, onClose }: PetFormSheetProps) {
-  const createPet = useMutation(createOwnerPetMutation());
-  const updatePet = useMutation(updateOwnerPetMutation());
   const form = usePetForm({
     pet,
     savePet: (body) =>
       pet
-        ? updatePet.mutateAsync({ path: { owner_id: ownerId, pet_id: pet.id }, body })
-        : createPet.mutateAsync({ path: { owner_id: ownerId }, body }),
+        ? updateOwnerPet({ path: { owner_id: ownerId, pet_id: pet.id }, body })
+        : createOwnerPet({ path: { owner_id: ownerId }, body }),
     onSaved: ({ id }) => onSaved(id),
   });
 

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { type Control, useWatch } from 'react-hook-form';
 
-import { Column, ErrorNotice, Row, Skeleton } from '@/components/common';
-import { CheckboxField, DateTimeField, SelectField, TextField } from '@/components/form';
+import { ErrorNotice, Skeleton } from '@/components/common';
+import { CheckboxField, DateTimeField, FieldRow, SelectField, TextField } from '@/components/form';
 import { useToday } from '@/hooks/useWallClock';
 import { listStaffOptions } from '@/services/api';
 
@@ -35,27 +35,23 @@ export function EntryFields<Parsed>({
   return (
     <>
       <DateTimeField control={control} label="Date" maximumDate={today} name="date" />
-      <Row align="flex-start">
-        <Column fill>
-          <DateTimeField
-            clearable={isStartOptional}
-            control={control}
-            label="Start time"
-            mode="time"
-            name="clockIn"
-          />
-        </Column>
-        <Column fill>
-          <DateTimeField
-            clearable={isEndOptional}
-            control={control}
-            hint={isEndOptional ? 'Empty if still working' : undefined}
-            label="End time"
-            mode="time"
-            name="clockOut"
-          />
-        </Column>
-      </Row>
+      <FieldRow>
+        <DateTimeField
+          clearable={isStartOptional}
+          control={control}
+          label="Start time"
+          mode="time"
+          name="clockIn"
+        />
+        <DateTimeField
+          clearable={isEndOptional}
+          control={control}
+          hint={isEndOptional ? 'Empty if still working' : undefined}
+          label="End time"
+          mode="time"
+          name="clockOut"
+        />
+      </FieldRow>
       {(endsNextDay || mayEndNextDay) && (
         <CheckboxField
           control={control}

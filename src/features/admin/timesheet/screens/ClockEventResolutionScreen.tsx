@@ -2,8 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
 import { Column, Text } from '@/components/common';
-import { SubmitButton } from '@/components/form';
-import { AdminScreen } from '@/components/layout';
+import { EditorScreen } from '@/features/admin/components/EditorScreen';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useLocation } from '@/hooks/useLocation';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -30,12 +29,7 @@ export function ClockEventResolutionScreen({ route }: StaticScreenProps<{ event:
   });
 
   return (
-    <AdminScreen
-      footer={<SubmitButton form={form} label="Save shift" />}
-      hasUnsavedChanges={form.hasUnsavedChanges}
-      title="Add to timesheet"
-      width="form"
-    >
+    <EditorScreen form={form} submitLabel="Save shift" title="Add to timesheet">
       <Column gap="lg">
         <RejectedEventCard event={event} />
         <Text color="textMuted" variant="caption">
@@ -44,6 +38,6 @@ export function ClockEventResolutionScreen({ route }: StaticScreenProps<{ event:
         <StaffField control={form.control} />
         <EntryFields control={form.control} isEndOptional isStartOptional />
       </Column>
-    </AdminScreen>
+    </EditorScreen>
   );
 }

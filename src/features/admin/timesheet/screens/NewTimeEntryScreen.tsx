@@ -2,8 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
 import { Column } from '@/components/common';
-import { SubmitButton } from '@/components/form';
-import { AdminScreen } from '@/components/layout';
+import { EditorScreen } from '@/features/admin/components/EditorScreen';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useLocation } from '@/hooks/useLocation';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -27,17 +26,16 @@ export function NewTimeEntryScreen({ route }: StaticScreenProps<{ date: string }
   });
 
   return (
-    <AdminScreen
-      footer={<SubmitButton form={form} label="Save shift" />}
-      hasUnsavedChanges={form.hasUnsavedChanges}
+    <EditorScreen
+      form={form}
+      submitLabel="Save shift"
       subtitle="For someone who didn't clock in"
       title="Add a missed shift"
-      width="form"
     >
       <Column gap="lg">
         <StaffField control={form.control} />
         <EntryFields control={form.control} isEndOptional />
       </Column>
-    </AdminScreen>
+    </EditorScreen>
   );
 }

@@ -2,8 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
 import { Card, Column } from '@/components/common';
-import { SubmitButton } from '@/components/form';
-import { AdminScreen } from '@/components/layout';
+import { EditorScreen } from '@/features/admin/components/EditorScreen';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useLocation } from '@/hooks/useLocation';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
@@ -31,12 +30,7 @@ export function TimeEntryCorrectionScreen({ route }: StaticScreenProps<{ entry: 
   });
 
   return (
-    <AdminScreen
-      footer={<SubmitButton form={form} label="Save correction" />}
-      hasUnsavedChanges={form.hasUnsavedChanges}
-      title="Correct shift"
-      width="form"
-    >
+    <EditorScreen form={form} submitLabel="Save correction" title="Correct shift">
       <Column gap="lg">
         <Card>
           <EntrySummary entry={entry} />
@@ -44,6 +38,6 @@ export function TimeEntryCorrectionScreen({ route }: StaticScreenProps<{ entry: 
         <EntryFields control={form.control} isEndOptional={entry.clockOut === null && !entry.stale} />
         <CorrectionHistory corrections={entry.corrections} />
       </Column>
-    </AdminScreen>
+    </EditorScreen>
   );
 }
