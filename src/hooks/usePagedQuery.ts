@@ -18,7 +18,7 @@ type PagedQueryOptions<Item> = {
 };
 
 /** Loads a list that the API returns in pages. `data` holds the items of all pages loaded so far. */
-export function usePagedQuery<Item>({
+export function usePagedQuery<Item extends { id: string }>({
   queryKey,
   fetchPage,
   keepPreviousItems = false,
@@ -29,7 +29,13 @@ export function usePagedQuery<Item>({
       (await fetchPage({ page: pageParam, pageSize: PAGE_SIZE }, signal)).data,
     initialPageParam: 1,
     getNextPageParam: (lastPage, pages) => (lastPage.length === PAGE_SIZE ? pages.length + 1 : undefined),
-    select: ({ pages }) => pages.flat(),
+    select: ({ pages }) => mergePages(pages),
     placeholderData: keepPreviousItems ? keepPreviousData : undefined,
   });
+}
+
+/** Lists each item once: a record added between two requests pushes an item onto a second page. */
+function mergePages<Item extends { id: string }>(pages: Item[][]): Item[] {
+  const itemsById = new Map(pages.flat().map((item) => [item.id, item]));
+  return [...itemsById.values()];
 }
