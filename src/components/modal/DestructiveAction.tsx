@@ -7,6 +7,7 @@ import { ConfirmSheet } from './ConfirmSheet';
 
 type DestructiveActionProps = {
   label: string;
+  accessibilityLabel?: string;
   icon?: IconName;
   title: string;
   message: string;
@@ -19,6 +20,7 @@ type DestructiveActionProps = {
 /** A button that makes a destructive call after a confirmation. */
 export function DestructiveAction({
   label,
+  accessibilityLabel,
   icon = 'trash-outline',
   onConfirm,
   onSuccess,
@@ -40,7 +42,14 @@ export function DestructiveAction({
 
   return (
     <>
-      <Button icon={icon} label={label} onPress={openSheet} size="compact" variant="destructiveSoft" />
+      <Button
+        accessibilityLabel={accessibilityLabel}
+        icon={icon}
+        label={label}
+        onPress={openSheet}
+        size="compact"
+        variant="destructiveSoft"
+      />
       {isConfirming && (
         <ConfirmSheet
           {...sheetText}

@@ -29,6 +29,7 @@ export function DeviceCard({ device }: { device: Device }) {
           <ExitKioskAction />
         ) : (
           <DestructiveAction
+            accessibilityLabel={`Revoke ${device.name}`}
             confirmLabel="Yes, revoke"
             icon="close-circle-outline"
             label="Revoke"
