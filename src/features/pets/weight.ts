@@ -11,3 +11,8 @@ export function convertToKilograms(weight: string, unit: WeightUnit): string {
 export function convertFromKilograms(weightKg: string, unit: WeightUnit): string {
   return String(Number((Number(weightKg) / KILOGRAMS_PER_UNIT[unit]).toFixed(unit === 'kg' ? 3 : 2)));
 }
+
+/** Formats as in "25 lb". */
+export function formatWeight(weightKg: string, unit: WeightUnit): string {
+  return `${convertFromKilograms(weightKg, unit)} ${unit}`;
+}

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/common';
-import { BackdropCircle, HeroPets, Logo } from '@/components/layout';
+import { HeroPets, Logo } from '@/components/layout';
 import { colors, spacing } from '@/constants';
 import { useLocation } from '@/hooks/useLocation';
 import { useScreenSize } from '@/hooks/useScreenSize';
@@ -66,25 +66,6 @@ export function HomeHero() {
       </View>
       <HeroPets style={{ marginBottom: -petsWidth * PAW_OVERHANG_RATIO }} width={petsWidth} />
     </View>
-  );
-}
-
-export function HomeBackdrop() {
-  const scale = useScreenSize().isLarge ? 2 : 1;
-  return (
-    <>
-      <BackdropCircle color="backdropCircle" position={{ left: -90 * scale, top: 50 }} size={260 * scale} />
-      <BackdropCircle
-        color="highlight"
-        position={{ opacity: 0.7, right: -24 * scale, top: 90 - 70 * scale }}
-        size={110 * scale}
-      />
-      <BackdropCircle
-        color="selectedBackground"
-        position={{ right: -90 * scale, top: 170 }}
-        size={245 * scale}
-      />
-    </>
   );
 }
 

@@ -4,7 +4,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { getNextOpeningOptions, listPlansOptions } from '@/services/api';
 
-const REFRESH_INTERVAL_MS = 60_000;
+const REFETCH_INTERVAL_MS = 60_000;
 
 // Only a large screen shows these captions, so a phone makes neither call.
 
@@ -14,7 +14,7 @@ export function useWalkInCaption(): string {
   const { data: opening } = useQuery({
     ...getNextOpeningOptions(),
     enabled: isLarge,
-    refetchInterval: REFRESH_INTERVAL_MS,
+    refetchInterval: REFETCH_INTERVAL_MS,
   });
   return opening?.start ? `Next opening ${formatTime(opening.start)}` : 'No booking needed';
 }
@@ -25,7 +25,7 @@ export function useMembershipCaption(): string {
   const { data: plans = [] } = useQuery({
     ...listPlansOptions(),
     enabled: isLarge,
-    refetchInterval: REFRESH_INTERVAL_MS,
+    refetchInterval: REFETCH_INTERVAL_MS,
   });
   const [lowestPrice] = plans
     .map(({ price }) => price)

@@ -9,7 +9,8 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { useIsOnline } from '@/stores/connectionStore';
 import { selectFlow } from '@/stores/sessionStore';
 
-import { HomeBackdrop, HomeHero } from '../components/HomeHero';
+import { HomeBackdrop } from '../components/HomeBackdrop';
+import { HomeHero } from '../components/HomeHero';
 import { FeaturedTile, HomeTile } from '../components/HomeTile';
 import { useMembershipCaption, useWalkInCaption } from '../hooks/useTileCaptions';
 

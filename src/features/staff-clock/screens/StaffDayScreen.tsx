@@ -14,7 +14,7 @@ import { getFirstName } from '@/utils/text';
 import { createClockEvent, sendClockEvent } from '../clockEvents';
 import { clockActionLabels } from '../clockText';
 import { AssignedPets } from '../components/AssignedPets';
-import { StaffSummary } from '../components/StaffSummary';
+import { ClockStatusSummary } from '../components/ClockStatusSummary';
 import { StaleEntrySheet } from '../components/StaleEntrySheet';
 import type { PinOrBadge } from '../credential';
 import { useClockQueue } from '../hooks/useClockQueue';
@@ -71,7 +71,7 @@ export function StaffDayScreen({ route }: StaffDayScreenProps) {
       subtitle={formatDay(today)}
       title={greeting}
     >
-      <StaffSummary heading={isWide ? staff.name : greeting} staff={staff} />
+      <ClockStatusSummary heading={isWide ? staff.name : greeting} staff={staff} />
       <Section title="Your pets today">
         <AssignedPets />
       </Section>

@@ -10,7 +10,7 @@ import type { BoardCardDetails } from '@/services/api';
 
 import { usePrimaryCardAction } from '../hooks/usePrimaryCardAction';
 import { ChargesSection } from './ChargesSection';
-import { OwnerContactsSection } from './OwnerContactsSection';
+import { BoardOwnerSection } from './BoardOwnerSection';
 import { PetOverviewCard } from './PetOverviewCard';
 import { ScheduleSection } from './ScheduleSection';
 
@@ -54,7 +54,7 @@ function VisitSections({ details }: { details: BoardCardDetails }) {
 function RecordSections({ details }: { details: BoardCardDetails }) {
   return (
     <>
-      <OwnerContactsSection owner={details.owner} />
+      <BoardOwnerSection owner={details.owner} />
       {!details.pet.archived && <PetPhotosSection forStaff pet={details.pet} />}
       <ChangeHistory entries={details.changes} />
     </>

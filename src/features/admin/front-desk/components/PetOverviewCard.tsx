@@ -6,7 +6,7 @@ import { appointmentBadges } from '@/features/admin/appointmentBadges';
 import { useScheduleFormatters } from '@/features/admin/hooks/useScheduleFormatters';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import { describePet } from '@/features/pets/petText';
-import { convertFromKilograms } from '@/features/pets/weight';
+import { formatWeight } from '@/features/pets/weight';
 import { useLocation } from '@/hooks/useLocation';
 import { useToday } from '@/hooks/useWallClock';
 import type { BoardCardDetails, BoardVisit } from '@/services/api';
@@ -26,7 +26,7 @@ export function PetOverviewCard({ details }: { details: BoardCardDetails }) {
   const { pet, appointment, visit, missingFields } = details;
   const { weightUnit } = useLocation();
   const today = useToday();
-  const weight = pet.weightKg && `${convertFromKilograms(pet.weightKg, weightUnit)} ${weightUnit}`;
+  const weight = pet.weightKg && formatWeight(pet.weightKg, weightUnit);
 
   return (
     <Card>

@@ -1,7 +1,7 @@
 import { Badge, Column, ListGroup, ListRow, Row, Section, Text } from '@/components/common';
 import { PetPortrait } from '@/features/pets/components/PetPortrait';
 import { speciesLabels } from '@/features/pets/petText';
-import { convertFromKilograms } from '@/features/pets/weight';
+import { formatWeight } from '@/features/pets/weight';
 import { useLocation } from '@/hooks/useLocation';
 import type { ImportSampleOwner, ImportSamplePet } from '@/services/api';
 import { formatDate } from '@/utils/dates';
@@ -44,7 +44,7 @@ function SamplePet({ pet }: { pet: ImportSamplePet }) {
         <Text color="textMuted" variant="caption">
           {joinDetails(
             breed ?? speciesLabels[species],
-            weightKg && `${convertFromKilograms(weightKg, weightUnit)} ${weightUnit}`,
+            weightKg && formatWeight(weightKg, weightUnit),
             birthDate && `Born ${formatDate(birthDate)}`,
             rabiesExpiry && `Rabies vaccine until ${formatDate(rabiesExpiry)}`,
           )}

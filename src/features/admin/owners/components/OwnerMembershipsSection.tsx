@@ -1,21 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import {
-  Badge,
-  type BadgeProps,
-  Button,
-  IconTile,
-  ListGroup,
-  ListRow,
-  Section,
-  Text,
-} from '@/components/common';
-import { FormSheet, TextField } from '@/components/form';
+import { Badge, type BadgeProps, Button, IconTile, ListGroup, ListRow, Section } from '@/components/common';
 import { useIsManager } from '@/features/admin/hooks/useIsManager';
-import { useApiForm } from '@/hooks/useApiForm';
-import { cancelMembershipMutation, type Membership, zMembershipCancellation } from '@/services/api';
+import type { Membership } from '@/services/api';
 import { formatDate } from '@/utils/dates';
+
+import { MembershipCancellationSheet } from './MembershipCancellationSheet';
 
 const badgesByStatus = {
   active: { label: 'Active', tone: 'success' },
@@ -51,31 +41,11 @@ export function OwnerMembershipsSection({ memberships }: { memberships: Membersh
         ))}
       </ListGroup>
       {membershipToCancel && (
-        <CancellationSheet membership={membershipToCancel} onClose={() => setMembershipToCancel(null)} />
+        <MembershipCancellationSheet
+          membership={membershipToCancel}
+          onClose={() => setMembershipToCancel(null)}
+        />
       )}
     </Section>
-  );
-}
-
-function CancellationSheet({ membership, onClose }: { membership: Membership; onClose: () => void }) {
-  const cancelMembership = useMutation(cancelMembershipMutation());
-  const form = useApiForm({
-    schema: zMembershipCancellation,
-    defaultValues: { reason: '' },
-    onSubmit: (body) => cancelMembership.mutateAsync({ path: { membership_id: membership.id }, body }),
-    onSuccess: onClose,
-  });
-
-  return (
-    <FormSheet
-      destructive
-      form={form}
-      onClose={onClose}
-      submitLabel="Yes, cancel it"
-      title={`Cancel ${membership.pet.name}'s ${membership.plan.name}?`}
-    >
-      <Text color="textMuted">It ends at once. To give money back, refund its payment in Payments.</Text>
-      <TextField control={form.control} label="Reason" name="reason" />
-    </FormSheet>
   );
 }

@@ -1,27 +1,13 @@
 import type { PropsWithChildren } from 'react';
 
-import {
-  Button,
-  Card,
-  Column,
-  IconTile,
-  Initials,
-  ItemSummary,
-  Notice,
-  Row,
-  Text,
-} from '@/components/common';
-import { DestructiveAction } from '@/components/modal';
+import { Card, IconTile, Initials, ItemSummary, Notice, Text } from '@/components/common';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useStackNavigation } from '@/hooks/useStackNavigation';
-import { dismissRejectedEvent, type RejectedClockEvent } from '@/services/api';
+import type { RejectedClockEvent } from '@/services/api';
 import { joinDetails } from '@/utils/text';
 
 import { getEventName, methodLabels, rejectionTexts } from '../timesheetText';
 
-type RejectedEventProps = { event: RejectedClockEvent };
-
-export function RejectedEventCard({ event, children }: PropsWithChildren<RejectedEventProps>) {
+export function RejectedEventCard({ event, children }: PropsWithChildren<{ event: RejectedClockEvent }>) {
   const { formatDateTime } = useFormatters();
   const { staff, occurredAt, method, device, reason } = event;
   return (
@@ -37,29 +23,5 @@ export function RejectedEventCard({ event, children }: PropsWithChildren<Rejecte
       </Text>
       {children}
     </Card>
-  );
-}
-
-export function RejectedEventActions({ event }: RejectedEventProps) {
-  const navigation = useStackNavigation();
-  return (
-    <Row>
-      <DestructiveAction
-        confirmLabel="Dismiss this time"
-        icon="close"
-        label="Dismiss"
-        message="It won't count toward anyone's hours. You can still add a shift later."
-        onConfirm={() => dismissRejectedEvent({ path: { rejected_event_id: event.id } })}
-        title="Dismiss this time?"
-      />
-      <Column fill>
-        <Button
-          label="Count it"
-          onPress={() => navigation.navigate('ClockEventResolution', { event })}
-          size="compact"
-          variant="soft"
-        />
-      </Column>
-    </Row>
   );
 }

@@ -5,8 +5,9 @@ import { useScreenSize } from '@/hooks/useScreenSize';
 import type { Timesheet } from '@/services/api';
 
 import { EntryList, NoEntriesMessage } from './EntryList';
+import { ReviewNotice } from './ReviewNotice';
 import { StaffTotals } from './StaffTotals';
-import { ReviewNotice, TimesheetSummary } from './TimesheetSummary';
+import { TimesheetSummary } from './TimesheetSummary';
 
 const TAB_OPTIONS = [
   { value: 'entries', label: 'Shifts' },

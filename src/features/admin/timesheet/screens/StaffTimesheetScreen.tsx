@@ -7,7 +7,7 @@ import { type DateRange, formatRange } from '@/features/admin/dateRanges';
 import { getTimesheetOptions, type NamedRecord, type Timesheet } from '@/services/api';
 
 import { EntryList } from '../components/EntryList';
-import { TotalCards } from '../components/TimesheetSummary';
+import { TotalCards } from '../components/TotalCards';
 
 export function StaffTimesheetScreen({ route }: StaticScreenProps<{ staff: NamedRecord; range: DateRange }>) {
   const { staff, range } = route.params;

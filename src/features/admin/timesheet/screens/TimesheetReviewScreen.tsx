@@ -5,7 +5,8 @@ import { AdminScreen } from '@/components/layout';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { getTimesheetOptions, type Timesheet } from '@/services/api';
 
-import { RejectedEventActions, RejectedEventCard } from '../components/RejectedEventCard';
+import { RejectedEventActions } from '../components/RejectedEventActions';
+import { RejectedEventCard } from '../components/RejectedEventCard';
 import { ReviewEntryCard } from '../components/ReviewEntryCard';
 
 export function TimesheetReviewScreen() {

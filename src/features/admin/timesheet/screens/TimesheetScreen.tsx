@@ -12,7 +12,7 @@ import { exportTimesheet, getTimesheetOptions } from '@/services/api';
 
 import { TimesheetPanels, type TimesheetTab } from '../components/TimesheetPanels';
 
-const REFRESH_INTERVAL_MS = 30_000;
+const REFETCH_INTERVAL_MS = 30_000;
 
 export function TimesheetScreen() {
   const navigation = useStackNavigation();
@@ -21,7 +21,7 @@ export function TimesheetScreen() {
   const [tab, setTab] = useState<TimesheetTab>('entries');
   const timesheetQuery = useQuery({
     ...getTimesheetOptions({ query: range }),
-    refetchInterval: REFRESH_INTERVAL_MS,
+    refetchInterval: REFETCH_INTERVAL_MS,
   });
   const newEntryDate = range.endDate < today ? range.endDate : today;
 

@@ -7,11 +7,11 @@ import { useScreenSize } from '@/hooks/useScreenSize';
 import type { ClockStatus } from '@/services/api';
 import { formatDuration } from '@/utils/dates';
 
-type StaffSummaryProps = { staff: ClockStatus; heading: string };
+type ClockStatusSummaryProps = { staff: ClockStatus; heading: string };
 
 type HoursTileProps = { label: string; minutes: number; fill: ColorName };
 
-export function StaffSummary({ staff, heading }: StaffSummaryProps) {
+export function ClockStatusSummary({ staff, heading }: ClockStatusSummaryProps) {
   const { isShort } = useScreenSize();
   return (
     <>

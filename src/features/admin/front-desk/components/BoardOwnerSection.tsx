@@ -8,7 +8,7 @@ import type { BoardOwner } from '@/services/api';
 import { useDeviceStore } from '@/stores/deviceStore';
 import { formatPhone } from '@/utils/phones';
 
-export function OwnerContactsSection({ owner }: { owner: BoardOwner }) {
+export function BoardOwnerSection({ owner }: { owner: BoardOwner }) {
   const navigation = useStackNavigation();
   const { country } = useLocation();
   const isDesk = useDeviceStore((state) => state.binding?.role === 'desk');
