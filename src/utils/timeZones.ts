@@ -22,7 +22,8 @@ function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
 export function getWallClock(instant: string | number, timeZone: string): WallClock {
   const parts = getWallClockFormat(timeZone).formatToParts(new Date(instant));
   const { year, month, day, hour, minute } = Object.fromEntries(parts.map((part) => [part.type, part.value]));
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  // Hermes on Android formats `h23` with ICU's `kk` field, which numbers the first hour of the day 24.
+  return { date: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
 }
 
 /** Returns the ISO 8601 instant at which clocks in `timeZone` show `wallClock`. */
