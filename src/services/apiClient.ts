@@ -11,6 +11,13 @@ import { client } from './api/generated/client.gen';
 import { clearBinding } from './deviceBinding';
 import { getSessionSignal, resetSession } from './session';
 
+declare module 'axios' {
+  interface InternalAxiosRequestConfig {
+    /** The `Date.now()` value at which `timeout` elapses. */
+    deadline?: number;
+  }
+}
+
 const REQUEST_TIMEOUT_MS = 10_000;
 
 export function configureApiClient(apiUrl: string, secureStorage: SecureStorage): void {
@@ -36,6 +43,7 @@ function prepareRequest(config: InternalAxiosRequestConfig): InternalAxiosReques
   config.signal ??= getSessionSignal();
   // setConfig copies the token callback into axios' defaults, where `auth` means Basic credentials.
   config.auth = undefined;
+  if (config.timeout) config.deadline = Date.now() + config.timeout;
   return config;
 }
 
@@ -45,12 +53,19 @@ function handleResponse(response: AxiosResponse): AxiosResponse {
 }
 
 async function handleFailure(error: unknown, secureStorage: SecureStorage): Promise<never> {
+  if (isUnflaggedTimeout(error)) error.code = AxiosError.ETIMEDOUT;
   const { code } = getApiError(error);
   if (code === 'offline' || code === 'service_unavailable') setIsOnline(false);
   if (code === 'session_expired' && wasSentWithCurrentSession(error)) resetSession();
   if (code === 'setup_unauthorized') await clearBinding(secureStorage);
   if (code === 'device_unauthorized' && useDeviceStore.getState().binding) await clearBinding(secureStorage);
   throw error;
+}
+
+/** React Native on Android reports OkHttp's call timeout as a network error, without a `timeout` event. */
+function isUnflaggedTimeout(error: unknown): error is AxiosError {
+  if (!isAxiosError(error) || error.code !== AxiosError.ERR_NETWORK) return false;
+  return Date.now() >= (error.config?.deadline ?? Infinity);
 }
 
 function wasSentWithCurrentSession(error: unknown): boolean {
