@@ -9,24 +9,25 @@ import { sizes, spacing } from '@/constants';
 import { Input } from './Input';
 import type { Option } from './types';
 
-type SearchSheetProps = {
-  title: string;
+type OptionSearchProps = {
   options: readonly Option<string>[];
   selectedValue: string | null;
   /** Also offers the typed text itself. */
   allowCustomValue?: boolean;
   onSelect: (value: string) => void;
-  onClose: () => void;
 };
 
-export function SearchSheet({
-  title,
-  options,
-  selectedValue,
-  allowCustomValue = false,
-  onSelect,
-  onClose,
-}: SearchSheetProps) {
+type SearchSheetProps = OptionSearchProps & { title: string; onClose: () => void };
+
+export function SearchSheet({ title, onClose, ...searchProps }: SearchSheetProps) {
+  return (
+    <Sheet onClose={onClose} scrollable={false} title={title}>
+      <OptionSearch {...searchProps} />
+    </Sheet>
+  );
+}
+
+function OptionSearch({ options, selectedValue, allowCustomValue = false, onSelect }: OptionSearchProps) {
   const [searchText, setSearchText] = useState('');
   const customValue = searchText.trim();
   const query = customValue.toLowerCase();
@@ -36,7 +37,7 @@ export function SearchSheet({
   }
 
   return (
-    <Sheet onClose={onClose} scrollable={false} title={title}>
+    <>
       <Input
         icon="search"
         label="Search"
@@ -64,7 +65,7 @@ export function SearchSheet({
           </Touchable>
         )}
       />
-    </Sheet>
+    </>
   );
 }
 

@@ -21,7 +21,10 @@ export function SheetHost({ children }: PropsWithChildren) {
   );
 }
 
-/** Renders `children` in the `SheetHost`, outside the React contexts of the calling screen. */
+/**
+ * Renders `children` in the `SheetHost`, outside the React contexts of the calling screen and one commit later.
+ * A `TextInput`'s state therefore belongs inside `children`: a late `value` reverts the native text.
+ */
 export function SheetPortal({ children }: PropsWithChildren) {
   const id = useId();
 
