@@ -38,33 +38,30 @@ export function QrViewfinder({ onScan, busy = false }: QrViewfinderProps) {
 
   if (hasCameraFailed) return <Notice message="The camera isn't working right now." tone="warning" />;
   return (
-    <View style={[styles.frame, { maxWidth: isShort ? 240 : 340 }]}>
-      <QrScanner onError={() => setHasCameraFailed(true)} onScan={handleFrame} />
-      <View aria-hidden style={styles.overlay}>
-        <Svg style={StyleSheet.absoluteFill} viewBox="0 0 100 100">
-          <Path
-            d={CORNERS_PATH}
-            fill="none"
-            stroke={colors.surface}
-            strokeLinecap="round"
-            strokeWidth={1.6}
-          />
-        </Svg>
-        {busy && <ActivityIndicator color={colors.surface} size="large" />}
+    <View style={[styles.container, { maxWidth: isShort ? 240 : 340 }]}>
+      <View style={styles.frame}>
+        <QrScanner onError={() => setHasCameraFailed(true)} onScan={handleFrame} />
+        <View aria-hidden style={styles.overlay}>
+          <Svg style={StyleSheet.absoluteFill} viewBox="0 0 100 100">
+            <Path
+              d={CORNERS_PATH}
+              fill="none"
+              stroke={colors.surface}
+              strokeLinecap="round"
+              strokeWidth={1.6}
+            />
+          </Svg>
+          {busy && <ActivityIndicator color={colors.surface} size="large" />}
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    alignSelf: 'center',
-    aspectRatio: 1,
-    backgroundColor: colors.text,
-    borderRadius: radii.sheet,
-    overflow: 'hidden',
-    width: '100%',
-  },
+  // Yoga applies `aspectRatio` before `maxWidth`, so one view with both would not be square.
+  container: { alignSelf: 'center', width: '100%' },
+  frame: { aspectRatio: 1, backgroundColor: colors.text, borderRadius: radii.sheet, overflow: 'hidden' },
   overlay: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
