@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useScreenSize } from '@/hooks/useScreenSize';
 
 import { SheetPortal } from './SheetHost';
+import { SheetScrollView } from './SheetScrollView';
 
 const OPEN_DURATION_MS = 250;
 const SLIDE_DISTANCE = 120;
@@ -80,13 +81,7 @@ function SheetSurface({
             </Row>
           )}
           {scrollable ? (
-            <ScrollView
-              contentContainerStyle={styles.content}
-              keyboardShouldPersistTaps="handled"
-              tabIndex={0}
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
           ) : (
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}
