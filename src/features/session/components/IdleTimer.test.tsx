@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { Button } from '@/components/common';
 import { Input } from '@/components/form';
 import { useIdlePause } from '@/hooks/useIdlePause';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -13,6 +14,7 @@ function TimedScreen({ isPaused = false }) {
   return (
     <>
       <Input label="Name" />
+      <Button label="Next" onPress={jest.fn()} />
       <IdleTimer />
     </>
   );
@@ -46,6 +48,16 @@ test('typing counts as activity', async () => {
   await renderScreen(TimedScreen);
   await advanceSeconds(60);
   await fillInput('Name', 'S');
+
+  await advanceSeconds(60);
+
+  expect(hasSession()).toBe(true);
+});
+
+test('a press without a touch counts as activity', async () => {
+  await renderScreen(TimedScreen);
+  await advanceSeconds(60);
+  await pressControl('Next');
 
   await advanceSeconds(60);
 
