@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
 import type { DeviceAdapters } from '@/adapters/types';
@@ -32,7 +32,6 @@ queryClient.setDefaultOptions({
 });
 
 afterEach(async () => {
-  cleanup();
   queryClient.clear();
   mockApi.reset();
   setIsOnline(true);
