@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { useSessionStore } from '@/stores/sessionStore';
-import { buildApiError, mockApi, pressControl, pressDigits, testOwner } from '@/testing';
+import { buildApiError, mockApi, pressControl, pressDigits, testBinding, testOwner } from '@/testing';
 import { renderApp } from '@/testing/renderApp';
 
 test('an unbound device starts at Device Setup', async () => {
@@ -63,13 +63,16 @@ test('going back to Home ends the owner session', async () => {
 });
 
 if (Platform.OS === 'android') {
-  test('Android Back does not leave the app from Home', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await renderApp();
-    await screen.findByText('Maple Street Grooming');
+  test.each(['kiosk', 'desk'] as const)(
+    "Android Back does not leave the app from a %s's first screen",
+    async (role) => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      await renderApp({ ...testBinding, role });
+      await screen.findByText('Maple Street Grooming');
 
-    const isConsumed = addListener.mock.calls.some(([, handleBack]) => handleBack());
+      const isConsumed = addListener.mock.calls.some(([, handleBack]) => handleBack());
 
-    expect(isConsumed).toBe(true);
-  });
+      expect(isConsumed).toBe(true);
+    },
+  );
 }

@@ -66,7 +66,7 @@ export const kioskStack = createNativeStackNavigator({
 
 export const lockedDeskStack = createNativeStackNavigator({
   screenOptions,
-  layout: ({ children }) => <SheetHost>{children}</SheetHost>,
+  layout: ({ state, children }) => <KioskLayout isAtHome={state.index === 0}>{children}</KioskLayout>,
   screens: { DeskLock: DeskLockScreen, AdminUnlock: AdminUnlockScreen },
 });
 
