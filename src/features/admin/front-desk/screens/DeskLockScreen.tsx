@@ -20,9 +20,13 @@ export function DeskLockScreen() {
   // A desk can stay locked for hours, so the camera runs only on request.
   const entry = useCredentialEntry({ initialMethod: 'pin', onCredential: openDeskSession });
 
-  const adminButton = (
-    <Button label="Admin" onPress={() => navigation.navigate('AdminUnlock')} variant="outline" />
-  );
+  function openAdminUnlock() {
+    // This screen stays mounted under the next one, where its camera would keep scanning.
+    entry.selectMethod('pin');
+    navigation.navigate('AdminUnlock');
+  }
+
+  const adminButton = <Button label="Admin" onPress={openAdminUnlock} variant="outline" />;
   const pinButtons = (
     <Row>
       {adminButton}
