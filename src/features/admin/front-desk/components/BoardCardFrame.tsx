@@ -30,5 +30,6 @@ export function BoardCardFrame({ card, subtitle, caption, onPress, children }: B
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.button, gap: spacing.sm, padding: 14 },
-  caption: { flexGrow: 1, flexShrink: 1 },
+  // Yoga gives a lone child that grows and shrinks a basis of 0, so with `flexShrink` no badge would wrap.
+  caption: { flexGrow: 1, maxWidth: '100%' },
 });
