@@ -18,6 +18,16 @@ function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
   return format;
 }
 
+/** Hermes uses the system's time zone database, which on an older device lacks names such as "Europe/Kyiv". */
+export function isSupportedTimeZone(timeZone: string): boolean {
+  try {
+    getWallClockFormat(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** Returns the `YYYY-MM-DD` date and `HH:MM` time that clocks in `timeZone` show at `instant`. */
 export function getWallClock(instant: string | number, timeZone: string): WallClock {
   const parts = getWallClockFormat(timeZone).formatToParts(new Date(instant));

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { isSupportedTimeZone } from './timeZones';
+
 export const REQUIRED_MESSAGE = 'This is required.';
 
 /** Words the issues of the generated schemas for users. A message set on a schema takes precedence. */
@@ -41,3 +43,12 @@ export const integerText = z
 
 /** A staff or admin PIN. */
 export const pinText = z.string().regex(/^\d{4,6}$/, 'Enter 4 to 6 digits.');
+
+/** A time zone in which this device can format times. */
+export const timeZoneName = z
+  .string()
+  .min(1, REQUIRED_MESSAGE)
+  .refine(
+    isSupportedTimeZone,
+    "This device doesn't know that time zone. Choose another city with the same time.",
+  );

@@ -7,11 +7,11 @@ import { StepScreen } from '@/components/layout';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { createLocationMutation, type LocationInput, zLocationInput } from '@/services/api';
-import { pinText } from '@/utils/validation';
+import { pinText, timeZoneName } from '@/utils/validation';
 
 import { useRegionOptions } from '../hooks/useRegionOptions';
 
-const locationSchema = zLocationInput.extend({ adminPin: pinText });
+const locationSchema = zLocationInput.extend({ adminPin: pinText, timezone: timeZoneName });
 
 function getDeviceRegion(): Pick<LocationInput, 'country' | 'currency' | 'timezone'> {
   const [locale] = getLocales();

@@ -5,11 +5,10 @@ import { FormSheet, SelectField } from '@/components/form';
 import { useRegionOptions } from '@/features/setup/hooks/useRegionOptions';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import type { RegionOptions } from '@/services/api';
+import { timeZoneName } from '@/utils/validation';
 
 import { saveSettings } from '../saveSettings';
 import type { SettingSheetProps } from './SettingRow';
-
-const selectionSchema = z.object({ selection: z.string() });
 
 type RegionSheetProps = SettingSheetProps & {
   name: 'country' | 'timezone' | 'currency';
@@ -57,7 +56,7 @@ export function CurrencySheet(props: SettingSheetProps) {
 function RegionSheet({ name, optionsKey, label, hint, settings, onClose }: RegionSheetProps) {
   const regionsQuery = useRegionOptions();
   const form = useRecordForm({
-    schema: selectionSchema,
+    schema: z.object({ selection: name === 'timezone' ? timeZoneName : z.string() }),
     defaultValues: { selection: settings[name] },
     onSubmit: ({ selection }) => saveSettings({ [name]: selection }),
     onSuccess: onClose,
