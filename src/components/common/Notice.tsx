@@ -15,11 +15,25 @@ const iconsByTone = {
   error: 'alert-circle',
 } as const;
 
-type NoticeProps = { tone: keyof typeof iconsByTone; title?: string; message: string; action?: ReactNode };
+type NoticeProps = {
+  tone: keyof typeof iconsByTone;
+  title?: string;
+  message: string;
+  action?: ReactNode;
+  /** Whether it is an action's outcome, which a screen reader speaks. Errors and successes are by default. */
+  announce?: boolean;
+};
 
-export function Notice({ tone, title, message, action }: NoticeProps) {
+export function Notice({
+  tone,
+  title,
+  message,
+  action,
+  announce = tone === 'error' || tone === 'success',
+}: NoticeProps) {
   const { fill, foreground } = tones[tone];
-  useAnnouncement(title ? `${title} ${message}` : message);
+  const spokenText = title ? `${title} ${message}` : message;
+  useAnnouncement(announce ? spokenText : undefined);
 
   return (
     <Row

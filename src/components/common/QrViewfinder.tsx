@@ -36,7 +36,8 @@ export function QrViewfinder({ onScan, busy = false }: QrViewfinderProps) {
     onScan(text);
   }
 
-  if (hasCameraFailed) return <Notice message="The camera isn't working right now." tone="warning" />;
+  if (hasCameraFailed)
+    return <Notice announce message="The camera isn't working right now." tone="warning" />;
   return (
     <View style={[styles.container, { maxWidth: isShort ? 240 : 340 }]}>
       <View style={styles.frame}>

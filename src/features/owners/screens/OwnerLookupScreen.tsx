@@ -48,6 +48,7 @@ export function OwnerLookupScreen({ route: { params } }: OwnerLookupScreenProps)
           size="compact"
         />
       }
+      announce
       message="Check it, or register if you're new here."
       title={`We couldn't find that ${usesPhone ? 'number' : 'address'}.`}
       tone="warning"
@@ -83,7 +84,7 @@ export function OwnerLookupScreen({ route: { params } }: OwnerLookupScreenProps)
       title={usesPhone ? "What's your phone number?" : "What's your e-mail address?"}
     >
       {params.notice && !status ? (
-        <Notice message="Tap Find me to continue." title={params.notice} tone="primary" />
+        <Notice announce message="Tap Find me to continue." title={params.notice} tone="primary" />
       ) : null}
       {usesPhone ? (
         <PhoneEntry onChange={changeText} phone={text}>

@@ -20,6 +20,6 @@ export function PaymentFailureNotice({
     );
   }
   const { code, message } = getApiError(error);
-  if (WARNING_CODES.includes(code)) return <Notice message={message} tone="warning" />;
+  if (WARNING_CODES.includes(code)) return <Notice announce message={message} tone="warning" />;
   return <ErrorNotice error={error} />;
 }

@@ -88,6 +88,7 @@ function SlotError({ error, hasAddOns, onRetry }: SlotErrorProps) {
   if (code !== 'no_availability') return <ErrorNotice error={error} onRetry={onRetry} />;
   return (
     <Notice
+      announce
       message={hasAddOns ? "We can't fit all of this in today. Try removing an extra." : message}
       title="No availability"
       tone="warning"

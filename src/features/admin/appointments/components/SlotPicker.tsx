@@ -56,6 +56,7 @@ function NoFreeTimes({ unavailability: { reason, message }, onNextDay }: NoFreeT
       action={
         dependsOnDay && <Button label="Next day" onPress={onNextDay} size="compact" variant="outline" />
       }
+      announce
       message={message}
       title="No free times"
       tone="warning"

@@ -38,7 +38,7 @@ export function BoardOwnerSection({ owner }: { owner: BoardOwner }) {
           title={formatPhone(owner.phone, country)}
           trailing={callButton}
         >
-          {hasCallFailed && <Notice message="This device can't make calls." tone="warning" />}
+          {hasCallFailed && <Notice announce message="This device can't make calls." tone="warning" />}
         </ListRow>
         {owner.email !== null && (
           <ListRow

@@ -71,7 +71,7 @@ function VisitProgress({ visit }: { visit: BoardVisit }) {
         <Notice message="We've e-mailed the owner." tone="success" />
       )}
       {isAwaitingPickUp && !visit.ownerEmailed && (
-        <Notice message="We had no e-mail address for the owner. Please call them." tone="warning" />
+        <Notice announce message="We had no e-mail address for the owner. Please call them." tone="warning" />
       )}
     </>
   );

@@ -87,6 +87,7 @@ function RefundOutcome({ refund }: { refund: Refund }) {
     case 'pending':
       return (
         <Notice
+          announce
           message={`The refund of ${amount} is processing. There's no need to send it again.`}
           tone="warning"
         />

@@ -56,6 +56,7 @@ export function RefundSheet({ payment, request, onRefunded, onClose }: RefundShe
     >
       {unconfirmedAttempt ? (
         <Notice
+          announce
           message="Send it again to find out. It can't be refunded twice."
           title="We don't know yet if this refund went through"
           tone="warning"

@@ -45,7 +45,7 @@ function PaymentSections({ payment }: { payment: PaymentDetails }) {
   return (
     <Column gap="lg">
       {payment.failureMessage ? (
-        <Notice message={`${payment.failureMessage} Nothing was charged.`} tone="error" />
+        <Notice announce={false} message={`${payment.failureMessage} Nothing was charged.`} tone="error" />
       ) : null}
       {payment.status === 'pending' && (
         <Notice
