@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 
 import type { ApiError } from '@/services/api';
@@ -17,4 +18,14 @@ export function getSentBodies(method: 'post' | 'patch' | 'put', path: string) {
   return mockApi.history[method]
     .filter(({ url }) => url === path)
     .map(({ data }) => data && JSON.parse(data));
+}
+
+/** Holds back the response to `request` until the returned function is called. */
+export function deferReply(request: ReturnType<MockAdapter['onAny']>, body: unknown) {
+  let sendReply = () => {};
+  const reply = new Promise<[number, unknown]>((resolve) => {
+    sendReply = () => resolve([200, body]);
+  });
+  request.reply(() => reply);
+  return () => act(async () => sendReply());
 }

@@ -2,16 +2,20 @@ import { Button } from '@/components/common';
 import { PinPad } from '@/components/form';
 import { StepScreen } from '@/components/layout';
 import { usePinEntry } from '@/hooks/usePinEntry';
+import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { unlockAdmin } from '@/services/api';
 import { startSession } from '@/stores/sessionStore';
 
-async function openAdminSession(pin: string): Promise<void> {
-  const { data } = await unlockAdmin({ body: { pin } });
-  startSession({ kind: 'admin', token: data.sessionToken });
-}
-
 export function AdminUnlockScreen() {
+  const navigation = useStackNavigation();
   const entry = usePinEntry({ maxLength: 6, onSubmit: openAdminSession });
+
+  async function openAdminSession(pin: string): Promise<void> {
+    const { data } = await unlockAdmin({ body: { pin } });
+    // A response that arrives after Back must not open Admin for the next person.
+    if (navigation.isFocused()) startSession({ kind: 'admin', token: data.sessionToken });
+  }
+
   return (
     <StepScreen
       flowName="Admin"

@@ -9,6 +9,8 @@ export function useOwnerSessionStart(): (ownerSession: OwnerSession) => void {
   const openFlow = useOpenFlow();
 
   return ({ sessionToken, owner }) => {
+    // A response that arrives after Back must not show this owner to the next person.
+    if (!navigation.isFocused()) return;
     startSession({ kind: 'owner', token: sessionToken, owner });
     if (owner.missingFields.length === 0) openFlow(getSelectedFlow());
     else navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: 'ProfileCompletion' }] });

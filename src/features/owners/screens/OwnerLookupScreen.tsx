@@ -25,9 +25,15 @@ export function OwnerLookupScreen({ route: { params } }: OwnerLookupScreenProps)
 
   const lookup = useMutation({
     mutationFn: async () => (await findOwners({ query: contact })).data,
-    onSuccess: ([match]) => match && navigation.navigate('OwnerVerification', { match }),
     meta: { isReadOnly: true },
   });
+
+  function findOwner() {
+    // `reset` drops a callback that is passed here, so the match for an edited `text` opens nothing.
+    lookup.mutate(undefined, {
+      onSuccess: ([match]) => match && navigation.navigate('OwnerVerification', { match }),
+    });
+  }
 
   function changeText(nextText: string) {
     setText(nextText);
@@ -72,12 +78,12 @@ export function OwnerLookupScreen({ route: { params } }: OwnerLookupScreenProps)
       />
     </Row>
   );
-  const status = lookup.error ? <ErrorNotice error={lookup.error} onRetry={lookup.mutate} /> : noMatchNotice;
+  const status = lookup.error ? <ErrorNotice error={lookup.error} onRetry={findOwner} /> : noMatchNotice;
 
   return (
     <StepScreen
       footer={
-        <Button disabled={!isComplete} label="Find me" loading={lookup.isPending} onPress={lookup.mutate} />
+        <Button disabled={!isComplete} label="Find me" loading={lookup.isPending} onPress={findOwner} />
       }
       step={1}
       subtitle="We'll use it to find your pets."
@@ -100,7 +106,7 @@ export function OwnerLookupScreen({ route: { params } }: OwnerLookupScreenProps)
               keyboardType="email-address"
               label="E-mail"
               onChangeText={changeText}
-              onSubmitEditing={() => lookup.mutate()}
+              onSubmitEditing={findOwner}
               returnKeyType="search"
               value={text}
             />
