@@ -1,4 +1,4 @@
-import { deferReply, mockApi, pressControl, pressDigits, renderScreen } from '@/testing';
+import { deferReply, getSentBodies, mockApi, pressControl, pressDigits, renderScreen } from '@/testing';
 
 import { OwnerLookupScreen } from './OwnerLookupScreen';
 
@@ -29,4 +29,13 @@ test('a match that arrives after the number was edited is ignored', async () => 
   await sendReply();
 
   expect(onNavigate).not.toHaveBeenCalled();
+});
+
+test('an owner who is not found can call staff', async () => {
+  mockApi.onGet(LOOKUP_PATH).reply(200, []);
+  await submitPhone();
+
+  await pressControl('Call staff');
+
+  expect(getSentBodies('post', '/alerts')).toEqual([{ topic: 'lookup' }]);
 });

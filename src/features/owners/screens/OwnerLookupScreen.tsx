@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, ErrorNotice, Notice, Row } from '@/components/common';
+import { Button, CallStaffButton, ErrorNotice, Notice, Row } from '@/components/common';
 import { FieldFrame, Input } from '@/components/form';
 import { StepScreen } from '@/components/layout';
 import { useLocation } from '@/hooks/useLocation';
@@ -45,7 +45,8 @@ export function OwnerLookupScreen({ route: { params } }: OwnerLookupScreenProps)
     changeText('');
   }
 
-  const noMatchNotice = lookup.data?.length === 0 && (
+  const hasNoMatch = lookup.data?.length === 0;
+  const noMatchNotice = hasNoMatch && (
     <Notice
       action={
         <Button
@@ -83,7 +84,11 @@ export function OwnerLookupScreen({ route: { params } }: OwnerLookupScreenProps)
   return (
     <StepScreen
       footer={
-        <Button disabled={!isComplete} label="Find me" loading={lookup.isPending} onPress={findOwner} />
+        hasNoMatch ? (
+          <CallStaffButton topic="lookup" />
+        ) : (
+          <Button disabled={!isComplete} label="Find me" loading={lookup.isPending} onPress={findOwner} />
+        )
       }
       step={1}
       subtitle="We'll use it to find your pets."
