@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { useIdlePause } from '@/hooks/useIdlePause';
 import { callStaffMutation, type StaffAlertInput } from '@/services/api';
 
 import { Button, type ButtonProps } from './Button';
@@ -11,6 +12,7 @@ type CallStaffButtonProps = StaffAlertInput & Pick<ButtonProps, 'size' | 'varian
 /** The way out of a dead end: raises an alert on Today. */
 export function CallStaffButton({ topic, size, variant = 'outline' }: CallStaffButtonProps) {
   const callStaff = useMutation(callStaffMutation());
+  useIdlePause(callStaff.isSuccess);
 
   if (callStaff.isSuccess) {
     return (

@@ -4,6 +4,7 @@ import { CallStaffButton, Column, IconTile, ListGroup, ListRow, Section, Text } 
 import { Sheet } from '@/components/modal';
 import { StaffCredentialSheet } from '@/features/staff-clock/components/StaffCredentialSheet';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIdlePause } from '@/hooks/useIdlePause';
 import type { ManualPaymentInput } from '@/services/api';
 
 import type { TenderSheetProps } from './types';
@@ -14,6 +15,7 @@ const confirmationTitles = { cash: 'Paid in cash', terminal: 'Paid by card termi
 export function DeskPaymentSheet({ amount, onSubmit, onClose }: TenderSheetProps) {
   const { formatMoney } = useFormatters();
   const [method, setMethod] = useState<ManualPaymentInput['method']>();
+  useIdlePause(true);
 
   if (method) {
     return (

@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { Button } from '@/components/common';
+import { Button, CallStaffButton } from '@/components/common';
 import { Input } from '@/components/form';
+import { DeskPaymentSheet } from '@/features/payments/components/DeskPaymentSheet';
 import { useIdlePause } from '@/hooks/useIdlePause';
 import { useSessionStore } from '@/stores/sessionStore';
-import { fillInput, getSentBodies, pressControl, renderScreen } from '@/testing';
+import { fillInput, getSentBodies, mockApi, pressControl, renderScreen } from '@/testing';
 
 import { IdleTimer } from './IdleTimer';
 
@@ -82,6 +83,50 @@ test('a pause lasts two minutes at most', async () => {
   await advanceSeconds(1);
 
   expect(hasSession()).toBe(false);
+});
+
+test('the timer pauses while an owner waits after Call staff', async () => {
+  mockApi.onPost('/alerts').reply(201, {});
+  await renderScreen(() => (
+    <>
+      <CallStaffButton topic="general" />
+      <IdleTimer />
+    </>
+  ));
+  await pressControl('Call staff');
+  await screen.findByText("We've told our staff.");
+
+  await advanceSeconds(180);
+
+  expect(hasSession()).toBe(true);
+});
+
+describe('at Pay at the desk', () => {
+  beforeEach(() =>
+    renderScreen(() => (
+      <>
+        <DeskPaymentSheet amount="75.00" onClose={jest.fn()} onSubmit={jest.fn()} />
+        <IdleTimer />
+      </>
+    )),
+  );
+
+  test('the timer pauses', async () => {
+    await advanceSeconds(180);
+
+    expect(hasSession()).toBe(true);
+  });
+
+  test('the pause continues after that of Call staff has ended', async () => {
+    mockApi.onPost('/alerts').reply(201, {});
+    await pressControl('Call staff');
+    await screen.findByText("We've told our staff.");
+    await pressControl(/Cash/);
+
+    await advanceSeconds(180);
+
+    expect(hasSession()).toBe(true);
+  });
 });
 
 test('returning from the background after the timeout resets at once', async () => {
