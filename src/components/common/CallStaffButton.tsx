@@ -4,7 +4,6 @@ import { useIdlePause } from '@/hooks/useIdlePause';
 import { callStaffMutation, type StaffAlertInput } from '@/services/api';
 
 import { Button, type ButtonProps } from './Button';
-import { ErrorNotice } from './ErrorNotice';
 import { Notice } from './Notice';
 
 type CallStaffButtonProps = StaffAlertInput & Pick<ButtonProps, 'size' | 'variant'>;
@@ -21,7 +20,9 @@ export function CallStaffButton({ topic, size, variant = 'outline' }: CallStaffB
   }
   return (
     <>
-      <ErrorNotice error={callStaff.error} />
+      {callStaff.isError && (
+        <Notice message="Please come to the front desk." title="We couldn't call our staff." tone="error" />
+      )}
       <Button
         icon="notifications-outline"
         label="Call staff"

@@ -9,7 +9,7 @@ const TIMEOUT_ERROR: ApiError = {
 };
 const OFFLINE_ERROR: ApiError = {
   code: 'offline',
-  message: "We're offline right now. Please try again in a moment, or see our staff.",
+  message: "We're offline right now. Please try again in a moment.",
   details: {},
 };
 const UNEXPECTED_ERROR: ApiError = {

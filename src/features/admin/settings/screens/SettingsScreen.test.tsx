@@ -81,6 +81,6 @@ test('the device stays bound if Exit kiosk cannot revoke it', async () => {
 
   await pressControl('Yes, exit kiosk');
 
-  expect(await screen.findByText(/offline right now/)).toBeOnTheScreen();
+  expect(await screen.findByText("We're offline right now. Please try again in a moment.")).toBeOnTheScreen();
   expect(useDeviceStore.getState().binding).not.toBeNull();
 });
