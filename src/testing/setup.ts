@@ -17,6 +17,8 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
+// Its timer would update every screen outside `act`.
+jest.mock('@/components/layout/DoubleTapGuard', () => ({ DoubleTapGuard: () => null }));
 
 configure({ asyncUtilTimeout: 10_000 });
 

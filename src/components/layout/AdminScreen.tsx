@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps, Column, IconButton, Row, Text } from '@/components/common';
 import { UnsavedChangesGuard } from '@/components/modal';
@@ -8,6 +8,7 @@ import { spacing } from '@/constants';
 import { useScreenSize } from '@/hooks/useScreenSize';
 import { useStackIndex } from '@/hooks/useStackNavigation';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
 
 const maxWidths = { full: 1200, form: 680 };
@@ -39,7 +40,7 @@ export function AdminScreen({
   // The stack starts with the menu, which the sidebar replaces on a wide screen.
   const hasBackButton = useStackIndex() > (isWide ? 1 : 0);
   const padding = isWide ? spacing.xxl : spacing.lg;
-  const pinnedButton = primaryAction && !isWide && <Button {...primaryAction} />;
+  const pinnedButton = primaryAction && !isWide && <PrimaryButton {...primaryAction} />;
   const pinnedContent = (footer || pinnedButton) && (
     <>
       {footer}
@@ -76,7 +77,9 @@ export function AdminScreen({
           ) : null}
         </Column>
         {headerControls}
-        {primaryAction && isWide && <Button size="compact" style={styles.primaryButton} {...primaryAction} />}
+        {primaryAction && isWide && (
+          <PrimaryButton size="compact" style={styles.primaryButton} {...primaryAction} />
+        )}
       </Row>
       <ScreenBody
         background="background"
@@ -87,6 +90,16 @@ export function AdminScreen({
       />
       <UnsavedChangesGuard enabled={hasUnsavedChanges} />
     </>
+  );
+}
+
+/** A new `label` is a new action, as when Check in becomes Mark ready. */
+function PrimaryButton(buttonProps: ButtonProps) {
+  return (
+    <View>
+      <Button {...buttonProps} />
+      <DoubleTapGuard key={buttonProps.label} />
+    </View>
   );
 }
 

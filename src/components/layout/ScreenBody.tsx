@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '@/constants';
 import { useScreenSize } from '@/hooks/useScreenSize';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
+
 export type ScreenBodyProps = PropsWithChildren<{
   /** Pinned under the content, and above the keyboard. */
   footer?: ReactNode;
@@ -61,6 +63,7 @@ export function ScreenBody({
           style={[styles.footer, { backgroundColor: colors[background] }, overflows && styles.dividedFooter]}
         >
           <View style={[columnStyle, { paddingBottom: bottomPadding }]}>{footer}</View>
+          <DoubleTapGuard />
         </KeyboardStickyView>
       ) : null}
     </>

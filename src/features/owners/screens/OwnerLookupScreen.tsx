@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, CallStaffButton, ErrorNotice, Notice, Row } from '@/components/common';
 import { FieldFrame, Input } from '@/components/form';
-import { StepScreen } from '@/components/layout';
+import { DoubleTapGuard, StepScreen } from '@/components/layout';
 import { useLocation } from '@/hooks/useLocation';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { findOwners } from '@/services/api';
@@ -85,7 +85,10 @@ export function OwnerLookupScreen({ route: { params } }: OwnerLookupScreenProps)
     <StepScreen
       footer={
         hasNoMatch ? (
-          <CallStaffButton topic="lookup" />
+          <>
+            <CallStaffButton topic="lookup" />
+            <DoubleTapGuard />
+          </>
         ) : (
           <Button disabled={!isComplete} label="Find me" loading={lookup.isPending} onPress={findOwner} />
         )
