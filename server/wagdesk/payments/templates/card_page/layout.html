@@ -7,7 +7,7 @@
     <style>
       * { box-sizing: border-box; }
       body { margin: 0; background: #FFFFFF; color: #1A1D2E; font: 16px/24px "Noto Sans", system-ui, sans-serif; }
-      main { max-width: 600px; margin: 0 auto; padding: 20px; }
+      main { padding: 20px; }
       .state { padding: 32px 0; text-align: center; }
       .state svg { width: 88px; height: 88px; padding: 22px; border-radius: 50%; fill: none; stroke: currentColor; stroke-width: 2.2; stroke-linecap: round; stroke-linejoin: round; }
       .state h1 { margin: 16px 0 4px; font-size: 20px; line-height: 28px; }
