@@ -1,6 +1,9 @@
+import { useState } from 'react';
 import { z } from 'zod';
 
+import { Button, Notice } from '@/components/common';
 import { FormSheet, TextField } from '@/components/form';
+import { Sheet } from '@/components/modal';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { pinText } from '@/utils/validation';
 
@@ -18,12 +21,21 @@ const adminPinSchema = z
   .transform(({ adminPin }) => ({ adminPin }));
 
 export function AdminPinSheet({ onClose }: SettingSheetProps) {
+  const [isSaved, setIsSaved] = useState(false);
   const form = useRecordForm({
     schema: adminPinSchema,
     defaultValues: { adminPin: '', repeatedPin: '' },
     onSubmit: saveSettings,
-    onSuccess: onClose,
+    onSuccess: () => setIsSaved(true),
   });
+
+  if (isSaved) {
+    return (
+      <Sheet footer={<Button label="Done" onPress={onClose} />} onClose={onClose} title="Admin PIN changed">
+        <Notice message="From now on, use the new PIN on every device at this location." tone="success" />
+      </Sheet>
+    );
+  }
   return (
     <FormSheet form={form} onClose={onClose} submitLabel="Save" title="Change the admin PIN">
       <TextField

@@ -74,6 +74,18 @@ test('admin PINs that differ are not sent', async () => {
   expect(getSentBodies('patch', SETTINGS_PATH)).toEqual([]);
 });
 
+test('a changed admin PIN is confirmed', async () => {
+  mockApi.onPatch(SETTINGS_PATH).reply(200, testLocation);
+  await renderSettings();
+  await pressControl(/Admin PIN/);
+  await fillInput('New admin PIN', '1357');
+  await fillInput('Repeat the PIN', '1357');
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Admin PIN changed')).toBeOnTheScreen();
+});
+
 test('the device stays bound if Exit kiosk cannot revoke it', async () => {
   mockApi.onDelete('/admin/devices/device-1').networkError();
   await renderSettings();
