@@ -6,15 +6,21 @@ import { AdminScreen } from '@/components/layout';
 import { SplitColumns } from '@/features/admin/components/SplitColumns';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocation } from '@/hooks/useLocation';
-import { bookAppointmentMutation, type OwnerDetails } from '@/services/api';
+import {
+  bookAppointmentMutation,
+  type BookAppointmentData,
+  type Booking,
+  isRefusal,
+  type OwnerDetails,
+} from '@/services/api';
 import { formatPhone } from '@/utils/phones';
 
-import { useSlotSelection } from '../hooks/useSlotSelection';
 import { BookingConfirmation } from './BookingConfirmation';
 import { PetPicker } from './PetPicker';
 import { ServicePicker } from './ServicePicker';
 import { SlotFooter } from './SlotFooter';
 import { SlotPicker } from './SlotPicker';
+import { useSlotSelection } from '../hooks/useSlotSelection';
 
 export const BOOKING_TITLE = 'Book appointment';
 
@@ -41,8 +47,12 @@ export function BookingForm({ owner, initialDate, onChangeOwner }: BookingFormPr
     bookAppointment.reset();
   }
 
-  if (bookAppointment.isSuccess) {
-    const booking = bookAppointment.data;
+  const isOutcomeUnknown = bookAppointment.isError && !isRefusal(bookAppointment.error);
+  const booking = isOutcomeUnknown
+    ? findBooking(owner, bookAppointment.variables.body)
+    : bookAppointment.data;
+
+  if (booking) {
     return (
       <BookingConfirmation
         booking={booking}
@@ -81,6 +91,17 @@ export function BookingForm({ owner, initialDate, onChangeOwner }: BookingFormPr
       />
     </AdminScreen>
   );
+}
+
+/** Returns the appointment that `request` stored although its response was lost, once `owner` is refetched. */
+function findBooking(owner: OwnerDetails, request: BookAppointmentData['body']): Booking | undefined {
+  const appointment = owner.upcomingAppointments.find(
+    ({ petId, serviceId, start }) =>
+      petId === request.petId &&
+      serviceId === request.serviceId &&
+      Date.parse(start) === Date.parse(request.start),
+  );
+  return appointment && { ...appointment, ownerId: owner.id, ownerName: owner.fullName };
 }
 
 function OwnerCard({ owner, onChange }: { owner: OwnerDetails; onChange: () => void }) {

@@ -23,6 +23,7 @@ const owner = {
   phone: '+12015550123',
   email: null,
   pets: [buildPet()],
+  upcomingAppointments: [],
 };
 const services = [
   { id: 'groom', name: 'Full groom', durationMin: 60, price: '75.00', skillTag: 'grooming' },
@@ -61,6 +62,23 @@ describe('with a service selected', () => {
     expect(getSentBodies('post', BOOKING_PATH)).toEqual([
       { petId: 'pet-1', serviceId: 'groom', staffId: 'lee', start: booking.start },
     ]);
+  });
+
+  test('a booking that was stored despite a timeout is confirmed', async () => {
+    mockApi.onPost(BOOKING_PATH).timeout();
+    mockApi.onGet('/admin/owners/owner-1').reply(200, { ...owner, upcomingAppointments: [booking] });
+
+    await bookFreeTime();
+
+    expect(await screen.findByText('Biscuit is booked')).toBeOnTheScreen();
+  });
+
+  test('a timeout that stored no booking is reported', async () => {
+    mockApi.onPost(BOOKING_PATH).timeout();
+
+    await bookFreeTime();
+
+    expect(await screen.findByText(/taking longer than it should/)).toBeOnTheScreen();
   });
 
   test('the staff member is dropped for a service that they do not do', async () => {
