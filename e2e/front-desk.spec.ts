@@ -36,7 +36,6 @@ async function openDeskBoard(page: Page, salon: Salon) {
   await openDevice(page, salon, 'desk');
   await pressDigits(page, STAFF_PIN);
   await pressButton(page, 'Open front desk');
-  await pressButton(page, /^Today/);
   await expect(getText(page, 'Pets here')).toBeVisible();
 }
 

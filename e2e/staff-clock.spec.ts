@@ -184,7 +184,7 @@ test('a forgotten clock-out asks for the real end time before the next clock-in'
   expect((await fetchTimesheet(salon)).reviewEntries).toMatchObject([{ stale: false, needsReview: true }]);
 });
 
-test('a staff PIN opens a desk device', async ({ page, salon }) => {
+test('a staff PIN opens a desk device at Today, with the menu behind it', async ({ page, salon }) => {
   await salon.addStaff();
   await openDevice(page, salon, 'desk');
   await pressDigits(page, STAFF_PIN);
@@ -192,5 +192,7 @@ test('a staff PIN opens a desk device', async ({ page, salon }) => {
 
   await pressButton(page, 'Open front desk');
 
+  await expect(getText(page, 'Pets here')).toBeVisible();
+  await pressButton(page, 'Back');
   await expect(getButton(page, 'Lock')).toBeVisible();
 });

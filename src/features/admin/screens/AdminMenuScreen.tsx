@@ -25,6 +25,11 @@ export function AdminMenuScreen() {
     if (isWide && isFocused) navigation.navigate('Today');
   }, [isWide, isFocused, navigation]);
 
+  // Staff open a desk for its board; on a phone, Back leads from there to this menu.
+  useEffect(() => {
+    if (!isManager) navigation.navigate('Today');
+  }, [isManager, navigation]);
+
   if (isWide) return null;
   return (
     <AdminScreen
