@@ -75,6 +75,22 @@ test('Call staff raises an alert until it is dismissed', async ({ page, kiosk, s
   await expect(getText(page, 'Someone needs help')).toBeHidden();
 });
 
+test('a call for staff also reaches someone who is outside Today', async ({ page, kiosk, salon }) => {
+  await salon.addStaff();
+  await openDeskBoard(page, salon);
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Owners/);
+  await pressButton(kiosk, 'Check in');
+  await pressDigits(kiosk, '2015550199');
+  await pressButton(kiosk, 'Find me');
+
+  await pressButton(kiosk, 'Call staff');
+
+  await expect(getText(page, 'Someone needs help finding their account')).toBeVisible();
+  await checkScreen(page, 'admin-alert');
+  await checkScreen(kiosk, 'lookup-staff-called');
+});
+
 test('Mark ready after a check-in at the desk e-mails the owner', async ({ page, salon }) => {
   const { owner } = await bookGroom(salon, 120);
   await openDeskBoard(page, salon);

@@ -73,7 +73,9 @@ export const lockedDeskStack = createNativeStackNavigator({
 export const adminStack = createNativeStackNavigator({
   screenOptions,
   layout: ({ state, children }) => (
-    <AdminLayout sectionScreen={state.routes[1]?.name}>{children}</AdminLayout>
+    <AdminLayout focusedScreen={state.routes[state.index]?.name} sectionScreen={state.routes[1]?.name}>
+      {children}
+    </AdminLayout>
   ),
   screens: {
     AdminMenu: AdminMenuScreen,

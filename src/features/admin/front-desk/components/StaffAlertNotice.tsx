@@ -37,6 +37,7 @@ export function StaffAlertNotice({ alert }: { alert: StaffAlert }) {
     <>
       <Notice
         action={dismissButton}
+        announce
         message={joinDetails(alert.deviceName, formatRelativeTime(alert.createdAt))}
         title={titlesByTopic[alert.topic]}
         tone="warning"
