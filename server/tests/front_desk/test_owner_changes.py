@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -69,6 +70,15 @@ def test_added_pet_is_recorded(desk_client, owner, get_history):
     response = desk_client.post(f"/admin/owners/{owner.id}/pets", json={"name": "Miso", "species": "cat"})
 
     assert response.json["ownerId"] == str(owner.id)
+    assert get_history() == ["Noor Aziz: Added Miso"]
+
+
+def test_resent_pet_is_recorded_once(desk_client, owner, get_history):
+    body = {"name": "Miso", "species": "cat", "idempotencyKey": str(uuid4())}
+    desk_client.post(f"/admin/owners/{owner.id}/pets", json=body)
+
+    desk_client.post(f"/admin/owners/{owner.id}/pets", json=body)
+
     assert get_history() == ["Noor Aziz: Added Miso"]
 
 

@@ -1,4 +1,5 @@
 from datetime import date
+from uuid import uuid4
 
 import pytest
 
@@ -10,7 +11,7 @@ from tests.factories import (
     ServiceFactory,
     VisitFactory,
 )
-from tests.support import get_error, get_invalid_fields
+from tests.support import get_error, get_invalid_fields, run_concurrently
 
 PET_DETAILS = {
     "name": "Biscuit",
@@ -38,6 +39,23 @@ def test_every_field_is_stored_unchanged(create_pet, owner_client, owner):
     [stored_pet] = owner_client.get(f"/owners/{owner.id}/pets").json
 
     assert stored_pet.items() >= PET_DETAILS.items()
+
+
+def test_repeated_idempotency_key_updates_the_first_pet(create_pet, owner_client, owner):
+    idempotency_key = str(uuid4())
+    create_pet(name="Biscit", idempotencyKey=idempotency_key)
+
+    create_pet(name="Biscuit", idempotencyKey=idempotency_key)
+
+    assert [pet["name"] for pet in owner_client.get(f"/owners/{owner.id}/pets").json] == ["Biscuit"]
+
+
+def test_simultaneous_requests_with_one_idempotency_key_create_one_pet(create_pet):
+    idempotency_key = str(uuid4())
+
+    responses = run_concurrently(lambda _: create_pet(idempotencyKey=idempotency_key))
+
+    assert len({response.json["id"] for response in responses}) == 1
 
 
 @pytest.mark.parametrize(

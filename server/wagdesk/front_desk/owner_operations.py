@@ -65,8 +65,10 @@ def reissue_pass(actor: Actor, owner: Owner) -> OwnerPass:
     return render_pass(owner)
 
 
-def create_pet(actor: Actor, owner: Owner, details: Mapping[str, Any]) -> pets.PetView:
-    pet_view = pets.create_pet(owner, details)
+def create_pet(actor: Actor, owner: Owner, idempotency_key: UUID, **details: object) -> pets.PetView:
+    if created_pet := pets.find_created_pet(owner, idempotency_key):
+        return update_pet(actor, owner, created_pet.id, details)
+    pet_view = pets.create_pet(owner, idempotency_key, **details)
     record_change(actor, pet_view.record, f"Added {pet_view.name}")
     return pet_view
 

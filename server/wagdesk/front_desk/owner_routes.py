@@ -94,7 +94,7 @@ def reissue_owner_pass(owner_id: UUID) -> owner_operations.OwnerPass:
 @blueprint.arguments(PetInputSchema)
 @blueprint.response(201, PetSchema)
 def create_owner_pet(body: dict[str, Any], owner_id: UUID) -> PetView:
-    return owner_operations.create_pet(get_current_actor(), get_location_owner(owner_id), body)
+    return owner_operations.create_pet(get_current_actor(), get_location_owner(owner_id), **body)
 
 
 @blueprint.patch("/admin/owners/<uuid:owner_id>/pets/<uuid:pet_id>")

@@ -1,7 +1,7 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from sqlalchemy import bindparam, exists, func, select, union
 
@@ -45,12 +45,26 @@ def list_pets(owner: Owner) -> list[PetView]:
     return build_pet_views(owner.location, db.session.scalars(query).all())
 
 
-def create_pet(owner: Owner, details: Mapping[str, Any]) -> PetView:
+def derive_pet_id(owner: Owner, idempotency_key: UUID) -> UUID:
+    return uuid5(owner.id, str(idempotency_key))
+
+
+def find_created_pet(owner: Owner, idempotency_key: UUID) -> Pet | None:
+    """Return the pet that `idempotency_key` already created. The lock waits for a request in progress."""
+    lock_record(owner)
+    return db.session.get(Pet, derive_pet_id(owner, idempotency_key))
+
+
+def create_pet(owner: Owner, idempotency_key: UUID, **details: object) -> PetView:
+    """Create a pet. A repeated `idempotency_key` updates the pet of its first request instead."""
+    if created_pet := find_created_pet(owner, idempotency_key):
+        return update_pet(owner, created_pet.id, details)
     validate_birth_date(owner.location, details)
     pet_count = db.session.scalars(select(func.count()).where(Pet.owner_id == owner.id, ~Pet.archived)).one()
     if pet_count >= MAX_PETS_PER_OWNER:
         raise ConflictError("too_many_pets", f"An account can hold up to {MAX_PETS_PER_OWNER} pets.")
-    pet = insert_record(Pet(location_id=owner.location_id, owner_id=owner.id, **details))
+    pet_id = derive_pet_id(owner, idempotency_key)
+    pet = insert_record(Pet(id=pet_id, location_id=owner.location_id, owner_id=owner.id, **details))
     return build_pet_view(owner.location, pet)
 
 

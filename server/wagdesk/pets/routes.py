@@ -30,7 +30,7 @@ def list_pets(owner_id: UUID) -> list[operations.PetView]:
 @blueprint.arguments(PetInputSchema)
 @blueprint.response(201, PetSchema)
 def create_pet(body: dict[str, Any], owner_id: UUID) -> operations.PetView:
-    return operations.create_pet(get_current_owner(owner_id), body)
+    return operations.create_pet(get_current_owner(owner_id), **body)
 
 
 @blueprint.patch("/pets/<uuid:pet_id>")

@@ -1,4 +1,5 @@
 from decimal import Decimal
+from uuid import uuid4
 
 from marshmallow import ValidationError, fields
 
@@ -30,6 +31,7 @@ class PetChangesSchema(RequestSchema):
 class PetInputSchema(PetChangesSchema):
     name = Text(60, required=True)
     species = fields.Enum(Species, by_value=True, required=True)
+    idempotency_key = fields.UUID(load_default=uuid4)
 
 
 class PetSummarySchema(ResponseSchema):

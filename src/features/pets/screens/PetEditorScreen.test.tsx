@@ -64,6 +64,18 @@ test('a timeout offers Retry and keeps what was typed', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Biscuit');
 });
 
+test('Retry resends the idempotency key of the first attempt', async () => {
+  mockApi.onPost(PETS_PATH).timeout();
+  await fillInput('Name', 'Biscuit');
+  await pressControl('Save Biscuit');
+
+  await pressControl('Retry');
+
+  const [firstBody, secondBody] = getSentBodies('post', PETS_PATH);
+  expect(firstBody.idempotencyKey).toEqual(expect.any(String));
+  expect(secondBody.idempotencyKey).toBe(firstBody.idempotencyKey);
+});
+
 test.each(['Back', 'Start over'])('%s on an edited form asks first', async (buttonName) => {
   await fillInput('Name', 'Biscuit');
 

@@ -18,8 +18,8 @@ export function PetEditorScreen({ route }: StaticScreenProps<{ pet?: Pet }>) {
   const owner = useOwner();
   const form = usePetForm({
     pet,
-    savePet: (body) =>
-      pet ? updatePet({ path: { pet_id: pet.id }, body }) : createPet({ path: { owner_id: owner.id }, body }),
+    savePet: (body, idempotencyKey) =>
+      pet ? updatePet({ path: { pet_id: pet.id }, body }) : createPet({ path: { owner_id: owner.id }, body: { ...body, idempotencyKey } }),
     onSaved: navigation.goBack,
   });
   const name = useWatch({ control: form.control, name: 'name' }).trim();
@@ -28,6 +28,7 @@ export function PetEditorScreen({ route }: StaticScreenProps<{ pet?: Pet }>) {
     <StepScreen
       footer={<SubmitButton form={form} label={`Save ${name || 'pet'}`} />}
       hasUnsavedChanges={form.hasUnsavedChanges}
+      isNavigationLocked={form.isSubmitting}
       step={2}
       subtitle={pet ? 'Change anything that is out of date.' : 'Only the name and kind are needed now.'}
       title={pet ? `About ${pet.name}` : 'Tell us about your pet'}

@@ -16,10 +16,10 @@ type PetFormSheetProps = {
 export function PetFormSheet({ ownerId, pet, onSaved, onClose }: PetFormSheetProps) {
   const form = usePetForm({
     pet,
-    savePet: (body) =>
+    savePet: (body, idempotencyKey) =>
       pet
         ? updateOwnerPet({ path: { owner_id: ownerId, pet_id: pet.id }, body })
-        : createOwnerPet({ path: { owner_id: ownerId }, body }),
+        : createOwnerPet({ path: { owner_id: ownerId }, body: { ...body, idempotencyKey } }),
     onSaved: ({ id }) => onSaved(id),
   });
 
