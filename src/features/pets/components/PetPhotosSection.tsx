@@ -11,16 +11,27 @@ import { PhotoOverlay } from './PhotoOverlay';
 import { PhotoViewerSheet } from './PhotoViewerSheet';
 import { VaccineVerificationCard } from './VaccineVerificationCard';
 
-type PetPhotosSectionProps = { pet: Pet; forStaff?: boolean };
+type PetPhotosSectionProps = {
+  pet: Pet;
+  forStaff?: boolean;
+  /** Starts with the camera open for the portrait. */
+  opensCamera?: boolean;
+};
 
-export function PetPhotosSection({ pet, forStaff = false }: PetPhotosSectionProps) {
+export function PetPhotosSection({ pet, forStaff = false, opensCamera }: PetPhotosSectionProps) {
   const photosQuery = useQuery(listPetPhotosOptions({ path: { pet_id: pet.id } }));
   return (
     <Section title={forStaff ? 'Photos and vaccines' : 'Photos'}>
       <QueryContent query={photosQuery} skeletonCount={1}>
         {(photos) => (
           <Row align="stretch">
-            <PhotoTile kind="portrait" petId={pet.id} photos={photos} title="Pet photo" />
+            <PhotoTile
+              kind="portrait"
+              opensCamera={opensCamera}
+              petId={pet.id}
+              photos={photos}
+              title="Pet photo"
+            />
             <PhotoTile
               kind="vaccine_certificate"
               petId={pet.id}
@@ -35,10 +46,16 @@ export function PetPhotosSection({ pet, forStaff = false }: PetPhotosSectionProp
   );
 }
 
-type PhotoTileProps = { petId: string; kind: PetPhoto['kind']; photos: PetPhoto[]; title: string };
+type PhotoTileProps = {
+  petId: string;
+  kind: PetPhoto['kind'];
+  photos: PetPhoto[];
+  title: string;
+  opensCamera?: boolean;
+};
 
-function PhotoTile({ petId, kind, photos, title }: PhotoTileProps) {
-  const [openSheet, setOpenSheet] = useState<'viewer' | 'camera' | null>(null);
+function PhotoTile({ petId, kind, photos, title, opensCamera = false }: PhotoTileProps) {
+  const [openSheet, setOpenSheet] = useState<'viewer' | 'camera' | null>(opensCamera ? 'camera' : null);
   const photo = photos.find((candidate) => candidate.kind === kind);
   const closeSheet = () => setOpenSheet(null);
 

@@ -27,6 +27,16 @@ test('a weight typed in pounds is sent in kilograms', async () => {
   expect(getSentBodies('post', PETS_PATH)).toMatchObject([{ name: 'Biscuit', weightKg: '11.113' }]);
 });
 
+test('"Save and take a photo" opens the camera for the saved pet', async () => {
+  mockApi.onPost(PETS_PATH).reply(201, buildPet());
+  mockApi.onGet('/pets/pet-1/photos').reply(200, []);
+  await fillInput('Name', 'Biscuit');
+
+  await pressControl('Save and take a photo');
+
+  expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});
+
 test('a missing name is reported and nothing is sent', async () => {
   await pressControl('Save pet');
 
