@@ -48,6 +48,8 @@ test('a scanned pass checks an appointment in within four taps', async ({ page, 
 
   await pressButton(page, 'Check in');
   await pressButton(page, 'Scan my pass');
+  await expect(getInput(page, 'QR code text')).toBeVisible();
+  await checkScreen(page, 'pass-scan');
   await getInput(page, 'QR code text').fill(readOwnerQrToken(owner));
   await page.keyboard.press('Enter');
   await pressButton(page, 'Continue with Biscuit');

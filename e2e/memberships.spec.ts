@@ -11,7 +11,9 @@ import {
   openDevice,
   pickValue,
   pressButton,
+  pressDigits,
   type Salon,
+  STAFF_PIN,
   startOwnerFlow,
   test,
 } from './support';
@@ -50,6 +52,32 @@ test('a plan bought by card is active through the end of its period', async ({ p
   expect(await listPayments(salon, 'membership')).toMatchObject([{ status: 'succeeded', amount: '249.00' }]);
 });
 
+test('a plan paid in cash at the desk becomes active', async ({ page, salon }) => {
+  await salon.addPlan();
+  await salon.addStaff();
+  const owner = await salon.addOwner();
+  await owner.addPet();
+  await openDevice(page, salon);
+  await startOwnerFlow(page, 'Buy membership');
+  await pressButton(page, 'Choose pets');
+  await pressButton(page, 'Continue with Biscuit');
+  await page.getByRole('radio', { name: 'Pay at the desk' }).click();
+  await pressButton(page, 'Pay $249.00 at the desk');
+  await pressButton(page, 'Cash');
+  await pressDigits(page, STAFF_PIN);
+
+  await pressButton(page, 'Confirm $249.00 received');
+
+  await expect(getText(page, 'Welcome to the club!')).toBeVisible();
+  await checkScreen(page, 'membership-paid-at-desk');
+  const { data: memberships } = await listOwnerMemberships({
+    client: owner.client,
+    path: { owner_id: owner.id },
+  });
+  expect(memberships).toMatchObject([{ status: 'active' }]);
+  expect(await listPayments(salon, 'membership')).toMatchObject([{ method: 'cash', amount: '249.00' }]);
+});
+
 test('the gate blocks a purchase until a future rabies date is entered, and Back skips it', async ({
   page,
   salon,
@@ -64,6 +92,7 @@ test('the gate blocks a purchase until a future rabies date is entered, and Back
   await expect(getButton(page, 'Save and continue')).toBeDisabled();
   await pickValue(page, 'Rabies vaccine expires', getDateFromToday(salon, -1));
   await expect(getButton(page, 'Save and continue')).toBeDisabled();
+  await checkScreen(page, 'missing-details-gate');
 
   await pickValue(page, 'Rabies vaccine expires', getDateFromToday(salon, 365));
   await pressButton(page, 'Save and continue');

@@ -23,6 +23,19 @@ async function openPetList(page: Page, salon: Salon) {
   await pressButton(page, 'My pets');
 }
 
+test("the breed sheet suggests the breeds of the pet's species", async ({ page, salon }) => {
+  await salon.addOwner();
+  await openPetList(page, salon);
+  await pressButton(page, 'Add a pet');
+  await page.getByRole('radio', { name: 'Cat' }).click();
+  await pressButton(page, /^Breed:/);
+
+  await getInput(page, 'Search').fill('short');
+
+  await expect(page.getByRole('button', { name: 'Domestic Shorthair' })).toBeVisible();
+  await checkScreen(page, 'pet-breed');
+});
+
 test('a dog with no rabies date is listed with "Details missing"', async ({ page, salon }) => {
   await salon.addOwner();
   await openPetList(page, salon);
