@@ -21,7 +21,7 @@ import { staffAdminScreens } from '@/features/admin/staff/screens';
 import { timesheetScreens } from '@/features/admin/timesheet/screens';
 import { checkInScreens } from '@/features/check-in/screens';
 import { checkOutScreens } from '@/features/check-out/screens';
-import { HomeScreen } from '@/features/home/screens/HomeScreen';
+import { KioskHomeScreen } from '@/features/home/screens/KioskHomeScreen';
 import { membershipScreens } from '@/features/memberships/screens';
 import { ownerScreens } from '@/features/owners/screens';
 import { paymentScreens } from '@/features/payments/screens';
@@ -50,7 +50,7 @@ export const kioskStack = createNativeStackNavigator({
   screenOptions,
   layout: ({ state, children }) => <KioskLayout isAtHome={state.index === 0}>{children}</KioskLayout>,
   screens: {
-    Home: HomeScreen,
+    Home: KioskHomeScreen,
     AdminUnlock: AdminUnlockScreen,
     ...ownerScreens,
     ...petScreens,

@@ -59,7 +59,7 @@ const MANAGER_SECTIONS = [
 
 const ALL_SECTIONS = [...DESK_SECTIONS, ...MANAGER_SECTIONS];
 
-export type AdminSection = (typeof ALL_SECTIONS)[number];
+type AdminSection = (typeof ALL_SECTIONS)[number];
 
 export function useAdminSections(): readonly AdminSection[] {
   return useIsManager() ? ALL_SECTIONS : DESK_SECTIONS;

@@ -25,7 +25,7 @@ export function MembershipPetsScreen({ route }: StaticScreenProps<{ plan: Member
   const owner = useOwner();
   const query = useQuery(listPurchaseOptionsOptions({ path: { owner_id: owner.id, plan_id: plan.id } }));
   const title = `Who's joining ${plan.name}?`;
-  const openNewPet = () => navigation.navigate('PetEditor', {});
+  const openPetEditor = () => navigation.navigate('PetEditor', {});
 
   if (!query.data) {
     return <QueryFallbackStep query={query} skeletonCount={2} step={STEP} title={title} topic="membership" />;
@@ -46,7 +46,7 @@ export function MembershipPetsScreen({ route }: StaticScreenProps<{ plan: Member
       </StepScreen>
     );
   }
-  return <PetSelection onAddPet={openNewPet} options={query.data} plan={plan} title={title} />;
+  return <PetSelection onAddPet={openPetEditor} options={query.data} plan={plan} title={title} />;
 }
 
 type PetSelectionProps = {

@@ -22,7 +22,7 @@ export function PetListScreen() {
   const petsQuery = usePets();
   const { data: memberships = [] } = useQuery(listOwnerMembershipsOptions({ path: { owner_id: owner.id } }));
   const petCount = petsQuery.data?.length;
-  const openNewPet = () => navigation.navigate('PetEditor', {});
+  const openPetEditor = () => navigation.navigate('PetEditor', {});
 
   return (
     <StepScreen
@@ -49,7 +49,7 @@ export function PetListScreen() {
                 <Button
                   icon="add"
                   label="Add another pet"
-                  onPress={openNewPet}
+                  onPress={openPetEditor}
                   size="compact"
                   style={styles.item}
                   variant="soft"

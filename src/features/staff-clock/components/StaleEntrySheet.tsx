@@ -10,7 +10,7 @@ import { addDays, formatClockTime, formatDay } from '@/utils/dates';
 import { getInstant, getWallClock } from '@/utils/timeZones';
 
 // The time field has the request field's name, so that the server's errors appear under it.
-const schema = z.object({ date: z.string(), staleClockOut: z.string().min(1) });
+const endTimeSchema = z.object({ date: z.string(), staleClockOut: z.string().min(1) });
 
 type StaleEntrySheetProps = { staleEntry: StaleEntry; onClose: () => void };
 
@@ -19,7 +19,7 @@ export function StaleEntrySheet({ staleEntry, onClose }: StaleEntrySheetProps) {
   const { timezone } = useLocation();
   const start = getWallClock(staleEntry.clockIn, timezone);
   const form = useRecordForm({
-    schema,
+    schema: endTimeSchema,
     defaultValues: { date: start.date, staleClockOut: '' },
     onSubmit: async ({ date, staleClockOut: time }) => {
       const staleClockOut = getInstant({ date, time }, timezone);

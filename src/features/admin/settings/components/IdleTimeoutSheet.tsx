@@ -4,7 +4,7 @@ import { zLocationChanges } from '@/services/api';
 
 import { saveSettings } from '../saveSettings';
 import { formatTimeout } from '../settingsText';
-import type { SettingSheetProps } from './SettingRow';
+import type { SettingSheetProps } from './SettingValueRow';
 
 const PRESET_TIMEOUTS_SEC = [30, 60, 90, 120, 300, 600];
 
@@ -17,7 +17,9 @@ export function IdleTimeoutSheet({ settings, onClose }: SettingSheetProps) {
     onSubmit: saveSettings,
     onSuccess: onClose,
   });
-  const timeouts = [...new Set([...PRESET_TIMEOUTS_SEC, settings.idleTimeoutSec])].sort((a, b) => a - b);
+  const timeouts = [...new Set([...PRESET_TIMEOUTS_SEC, settings.idleTimeoutSec])].sort(
+    (first, second) => first - second,
+  );
 
   return (
     <FormSheet form={form} onClose={onClose} submitLabel="Save" title="Idle timeout">

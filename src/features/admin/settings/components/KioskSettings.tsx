@@ -4,7 +4,7 @@ import type { LocationSettings } from '@/services/api';
 
 import { AdminPinSheet } from './AdminPinSheet';
 import { IdleTimeoutSheet } from './IdleTimeoutSheet';
-import { EditableSettingRow, SettingRow } from './SettingRow';
+import { EditableSettingRow, SettingValueRow } from './SettingValueRow';
 import { WaiverSheet } from './WaiverSheet';
 import { formatTimeout } from '../settingsText';
 
@@ -35,7 +35,7 @@ export function KioskSettings({ settings }: { settings: LocationSettings }) {
           value="Opens these screens"
           {...rowProps}
         />
-        <SettingRow
+        <SettingValueRow
           icon="tablet-portrait"
           onPress={() => navigation.navigate('Devices')}
           title="Devices"

@@ -3,7 +3,7 @@ import type { LocationSettings } from '@/services/api';
 import { joinDetails } from '@/utils/text';
 
 import { CurrencySheet } from './RegionSheets';
-import { EditableSettingRow, SettingRow } from './SettingRow';
+import { EditableSettingRow, SettingValueRow } from './SettingValueRow';
 import { TaxRateSheet } from './TaxRateSheet';
 import { TipsSheet } from './TipsSheet';
 import { useRegionLabel } from '../hooks/useRegionLabel';
@@ -15,7 +15,7 @@ export function PaymentSettings({ settings }: { settings: LocationSettings }) {
     <Section title="Payments">
       <ListGroup>
         {settings.currencyFixed ? (
-          <SettingRow
+          <SettingValueRow
             icon="lock-closed"
             title="Currency"
             tone="neutral"

@@ -5,7 +5,7 @@ import { formatTimeZone } from '@/utils/timeZones';
 
 import { NameSheet } from './NameSheet';
 import { CountrySheet, TimeZoneSheet } from './RegionSheets';
-import { EditableSettingRow, SettingRow } from './SettingRow';
+import { EditableSettingRow, SettingValueRow } from './SettingValueRow';
 import { useRegionLabel } from '../hooks/useRegionLabel';
 import { describeOpeningHours } from '../settingsText';
 
@@ -23,7 +23,7 @@ export function SalonSettings({ settings }: { settings: LocationSettings }) {
           value={settings.name}
           {...rowProps}
         />
-        <SettingRow
+        <SettingValueRow
           icon="time"
           onPress={() => navigation.navigate('OpeningHours')}
           title="Opening hours"

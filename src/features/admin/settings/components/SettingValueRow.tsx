@@ -6,14 +6,20 @@ import type { LocationSettings } from '@/services/api';
 
 export type SettingSheetProps = { settings: LocationSettings; onClose: () => void };
 
-type SettingRowProps = { title: string; value: string; icon: IconName; tone: Tone; onPress?: () => void };
+type SettingValueRowProps = {
+  title: string;
+  value: string;
+  icon: IconName;
+  tone: Tone;
+  onPress?: () => void;
+};
 
-type EditableRowProps = Omit<SettingRowProps, 'onPress'> & {
+type EditableSettingRowProps = Omit<SettingValueRowProps, 'onPress'> & {
   settings: LocationSettings;
   sheet: ComponentType<SettingSheetProps>;
 };
 
-export function SettingRow({ title, value, icon, tone, onPress }: SettingRowProps) {
+export function SettingValueRow({ title, value, icon, tone, onPress }: SettingValueRowProps) {
   return (
     <ListRow
       leading={<IconTile icon={icon} size={40} tone={tone} />}
@@ -25,11 +31,11 @@ export function SettingRow({ title, value, icon, tone, onPress }: SettingRowProp
 }
 
 /** A setting's current value. Pressing it opens `sheet` to change it. */
-export function EditableSettingRow({ settings, sheet: EditorSheet, ...rowProps }: EditableRowProps) {
+export function EditableSettingRow({ settings, sheet: EditorSheet, ...rowProps }: EditableSettingRowProps) {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
-      <SettingRow onPress={() => setIsEditing(true)} {...rowProps} />
+      <SettingValueRow onPress={() => setIsEditing(true)} {...rowProps} />
       {isEditing && <EditorSheet onClose={() => setIsEditing(false)} settings={settings} />}
     </>
   );

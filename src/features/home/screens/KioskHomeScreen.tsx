@@ -14,7 +14,7 @@ import { HomeHero } from '../components/HomeHero';
 import { FeaturedTile, HomeTile } from '../components/HomeTile';
 import { useMembershipCaption, useWalkInCaption } from '../hooks/useTileCaptions';
 
-export function HomeScreen() {
+export function KioskHomeScreen() {
   const navigation = useStackNavigation();
   const { isWide, isShort, isLarge } = useScreenSize();
   const { bottom } = useSafeAreaInsets();
