@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { adminSession, mockApi, renderScreen } from '@/testing';
+import { adminSession, mockApi, renderScreen, staffSession } from '@/testing';
 
 import { SetupChecklist } from './SetupChecklist';
 
@@ -21,7 +21,7 @@ test('a finished step is labelled as done', async () => {
 });
 
 test('a staff session does not request the checklist', async () => {
-  await renderScreen(SetupChecklist, { session: { kind: 'staff', token: 'staff-token', staffName: 'Dana' } });
+  await renderScreen(SetupChecklist, { session: staffSession });
 
   expect(mockApi.history.get).toEqual([]);
 });

@@ -34,16 +34,23 @@ function renderSubmission(...options: CheckInOption[]) {
   return renderScreen(() => <CheckInSubmission draft={draft} />);
 }
 
-test('a refused pet is named with its reason, and the screen does not count down', async () => {
-  mockApi.onPost(GROOM_PATH).reply(201, groomVisit);
-  mockApi.onPost('/visits').reply(409, buildApiError('membership_inactive', 'This membership has ended.'));
+describe('with one of two pets refused', () => {
+  beforeEach(async () => {
+    mockApi.onPost(GROOM_PATH).reply(201, groomVisit);
+    mockApi.onPost('/visits').reply(409, buildApiError('membership_inactive', 'This membership has ended.'));
 
-  await renderSubmission(groomOption, daycareOption);
+    await renderSubmission(groomOption, daycareOption);
+    await screen.findByText('Biscuit is checked in');
+  });
 
-  expect(await screen.findByText('Biscuit is checked in')).toBeOnTheScreen();
-  expect(screen.getByText("Miso isn't checked in for Daycare Club.")).toBeOnTheScreen();
-  expect(screen.getByText('This membership has ended.')).toBeOnTheScreen();
-  expect(screen.queryByText(/Back to the start/)).toBeNull();
+  test('that pet is named with its reason', () => {
+    expect(screen.getByText("Miso isn't checked in for Daycare Club.")).toBeOnTheScreen();
+    expect(screen.getByText('This membership has ended.')).toBeOnTheScreen();
+  });
+
+  test('the screen does not count down', () => {
+    expect(screen.queryByText(/Back to the start/)).toBeNull();
+  });
 });
 
 test('Retry confirms the pets whose timed-out requests were applied', async () => {

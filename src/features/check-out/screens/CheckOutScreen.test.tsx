@@ -4,9 +4,9 @@ import type { Visit } from '@/services/api';
 import {
   buildApiError,
   buildLineItem,
-  buildPet,
   buildQuote,
   getSentBodies,
+  groomVisit,
   mockApi,
   pressControl,
   renderScreen,
@@ -16,16 +16,8 @@ import { CheckOutScreen } from './CheckOutScreen';
 
 const onQuote = () => mockApi.onPost('/payments/quote');
 
-function buildVisit(overrides: Partial<Visit> = {}): Partial<Visit> {
-  return {
-    id: 'visit-1',
-    petId: 'pet-1',
-    pet: buildPet(),
-    readyAt: null,
-    estimatedReadyAt: null,
-    serviceInProgress: false,
-    ...overrides,
-  };
+function buildVisit(overrides: Partial<Visit> = {}): Visit {
+  return { ...groomVisit, estimatedReadyAt: null, serviceInProgress: false, ...overrides };
 }
 
 function renderCheckOut(visits = [buildVisit()]) {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildPet, getSentBodies, mockApi, pickValue, pressControl, renderScreen } from '@/testing';
+import { buildPet, getSentBodies, miso, mockApi, pickValue, pressControl, renderScreen } from '@/testing';
 
 import { type MissingDetails, MissingDetailsGate } from './MissingDetailsGate';
 
@@ -8,7 +8,7 @@ const biscuitRabies: MissingDetails = { petId: 'pet-1', fields: ['rabiesExpiry']
 const misoFixed: MissingDetails = { petId: 'pet-2', fields: ['fixed'], requiredBy: 'Daycare' };
 
 async function renderGate(...requirements: MissingDetails[]) {
-  const pets = [buildPet({ rabiesExpiry: '2027-01-10' }), buildPet({ id: 'pet-2', name: 'Miso' })];
+  const pets = [buildPet({ rabiesExpiry: '2027-01-10' }), miso];
   mockApi.onGet('/owners/owner-1/pets').reply(200, pets);
   mockApi.onPatch().reply(200, pets[0]);
   const onComplete = jest.fn();
