@@ -2,8 +2,17 @@ import type { Page } from '@playwright/test';
 
 import { assignAddOn, checkInAppointment } from '@/services/api/generated';
 
-import { checkScreen, expect, getText, openDevice, pressButton, startOwnerFlow, test } from './support';
-import { listAppointments, setUpGrooming } from './support/households';
+import {
+  checkScreen,
+  expect,
+  getText,
+  listAppointments,
+  openDevice,
+  pressButton,
+  setUpGrooming,
+  startOwnerFlow,
+  test,
+} from './support';
 
 function getAddOn(page: Page, name: string) {
   return page.getByRole('checkbox', { name });

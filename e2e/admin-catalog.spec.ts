@@ -1,9 +1,11 @@
-import type { Page } from '@playwright/test';
-
 import { createQuestion, listAdminPlans, listAdminServices } from '@/services/api/generated';
 
 import {
+  addAddOn,
+  addRoom,
+  addService,
   checkScreen,
+  deleteRecord,
   expect,
   getButton,
   getInput,
@@ -11,14 +13,11 @@ import {
   openAdmin,
   openDevice,
   pressButton,
+  pressChip,
+  pressRow,
+  submitForm,
   test,
 } from './support';
-import { addAddOn, addRoom, addService, pressChip, pressRow, submitForm } from './support/adminActions';
-
-async function deleteRecord(page: Page, label: string) {
-  await pressButton(page, label);
-  await pressButton(page, 'Yes, delete');
-}
 
 test('a room is added, edited and deleted', async ({ page, salon }) => {
   await openDevice(page, salon);

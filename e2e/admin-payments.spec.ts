@@ -1,13 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
-import * as api from '@/services/api/generated';
-
 import {
+  addCardEntry,
+  addGroomingVisit,
+  addPayment,
+  APPROVED_CARD_NUMBER,
   checkScreen,
+  DECLINED_CARD_NUMBER,
   expect,
+  exportCsv,
   getButton,
   getInput,
   getText,
@@ -20,24 +21,10 @@ import {
   test,
 } from './support';
 
-type Owner = Awaited<ReturnType<Salon['addOwner']>>;
-
-async function createPayment({ client }: Owner, body: Omit<api.PaymentInput, 'idempotencyKey'>) {
-  return (await api.createPayment({ client, body: { ...body, idempotencyKey: randomUUID() } })).data;
-}
-
 /** Sam Keller pays $75.00 for a groom and tips $10.00, in cash. */
 async function addCashCheckOut(salon: Salon) {
-  await Promise.all([salon.addRoom(), salon.addStaff()]);
-  const service = await salon.addService();
-  const owner = await salon.addOwner();
-  const appointment = await salon.addAppointment((await owner.addPet()).id, service.id);
-  const { data: visit } = await api.checkInAppointment({
-    client: owner.client,
-    path: { appointment_id: appointment.id },
-    body: {},
-  });
-  const payment = await createPayment(owner, {
+  const { owner, visit } = await addGroomingVisit(salon);
+  const payment = await addPayment(owner, {
     visitIds: [visit.id],
     tip: '10.00',
     expectedTotal: '75.00',
@@ -47,7 +34,7 @@ async function addCashCheckOut(salon: Salon) {
 }
 
 /** An owner with a long name buys a $249.00 membership, with one attempt for each of `cardNumbers`. */
-async function addCardMembership(salon: Salon, cardNumbers = ['4242424242424242']) {
+async function addCardMembership(salon: Salon, cardNumbers = [APPROVED_CARD_NUMBER]) {
   const plan = await salon.addPlan();
   const owner = await salon.addOwner({
     firstName: 'Maximiliana',
@@ -56,14 +43,11 @@ async function addCardMembership(salon: Salon, cardNumbers = ['4242424242424242'
   });
   const pet = await owner.addPet({ name: 'Waffles' });
   for (const cardNumber of cardNumbers) {
-    const { data: cardEntry } = await api.createCardEntry({ client: owner.client });
-    const cardForm = new URLSearchParams({ card_number: cardNumber, expiry: '12/99', cvc: '123' });
-    await fetch(cardEntry.url, { method: 'POST', body: cardForm });
-    await createPayment(owner, {
+    await addPayment(owner, {
       planId: plan.id,
       petIds: [pet.id],
       expectedTotal: '249.00',
-      newCard: { cardEntryId: cardEntry.id },
+      newCard: { cardEntryId: await addCardEntry(owner, cardNumber) },
     });
   }
 }
@@ -75,7 +59,7 @@ async function openPayments(page: Page, salon: Salon) {
 
 test("the list shows the chosen day's payments and totals", async ({ page, salon }) => {
   await addCashCheckOut(salon);
-  await addCardMembership(salon, ['4000000000000002', '4242424242424242']);
+  await addCardMembership(salon, [DECLINED_CARD_NUMBER, APPROVED_CARD_NUMBER]);
   await openPayments(page, salon);
   await expect(getText(page, '$334.00')).toBeVisible();
   await expect(getButton(page, /Maximiliana.*Failed/)).toBeVisible();
@@ -137,8 +121,8 @@ test("the export holds the day's payments", async ({ page, salon }) => {
   const { payment } = await addCashCheckOut(salon);
   await openPayments(page, salon);
 
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Export CSV')]);
+  const { fileName, content } = await exportCsv(page);
 
-  expect(download.suggestedFilename()).toMatch(/^payments-.+\.csv$/);
-  expect(await readFile(await download.path(), 'utf8')).toContain(`"${payment.receiptNumber}","Sam Keller"`);
+  expect(fileName).toMatch(/^payments-.+\.csv$/);
+  expect(content).toContain(`"${payment.receiptNumber}","Sam Keller"`);
 });

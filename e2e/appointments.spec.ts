@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { bookAppointment } from '@/services/api/generated';
-import { addDays, formatDay } from '@/utils/dates';
-import { getInstant, getWallClock } from '@/utils/timeZones';
+import { formatDay } from '@/utils/dates';
 
 import {
   checkScreen,
@@ -18,15 +17,11 @@ import {
   test,
 } from './support';
 
-function getTomorrow(salon: Salon) {
-  return addDays(getWallClock(Date.now(), salon.location.timezone).date, 1);
-}
-
 function getRadio(page: Page, name: string | RegExp) {
   return page.getByRole('radio', { name, exact: true });
 }
 
-async function setUpGrooming(salon: Salon) {
+async function setUpBooking(salon: Salon) {
   const [groom, owner] = await Promise.all([
     salon.addService(),
     salon.addOwner(),
@@ -35,7 +30,7 @@ async function setUpGrooming(salon: Salon) {
   ]);
   const bookTomorrow = async (petName: string, time: string, serviceId = groom.id) => {
     const pet = await owner.addPet({ name: petName });
-    const start = getInstant({ date: getTomorrow(salon), time }, salon.location.timezone);
+    const start = salon.getInstant(time, 1);
     await bookAppointment({ client: salon.client, body: { petId: pet.id, serviceId, start } });
   };
   return { owner, bookTomorrow };
@@ -44,12 +39,12 @@ async function setUpGrooming(salon: Salon) {
 async function openTomorrow(page: Page, salon: Salon) {
   await openDevice(page, salon);
   await openAdmin(page, 'Appointments');
-  await getRadio(page, formatDay(getTomorrow(salon))).click();
+  await getRadio(page, formatDay(salon.getDate(1))).click();
 }
 
 test('a new owner and pet are booked and get a confirmation mail', async ({ page, salon }) => {
   const email = `priya.${salon.location.id.slice(0, 6)}@example.com`;
-  await setUpGrooming(salon);
+  await setUpBooking(salon);
   await salon.addStaff({ name: 'Lee Park', pin: '2222' });
   await salon.addService({ name: 'Bath & brush', durationMin: 45, price: '45.00' });
   await openTomorrow(page, salon);
@@ -81,7 +76,7 @@ test('a new owner and pet are booked and get a confirmation mail', async ({ page
 });
 
 test('a time that another device books stops being offered', async ({ page, salon }) => {
-  const { owner, bookTomorrow } = await setUpGrooming(salon);
+  const { owner, bookTomorrow } = await setUpBooking(salon);
   await owner.addPet();
   await openTomorrow(page, salon);
   await pressButton(page, 'Book appointment');
@@ -96,7 +91,7 @@ test('a time that another device books stops being offered', async ({ page, salo
 });
 
 test('a moved appointment shows its new time and the owner is told', async ({ page, salon }) => {
-  const { owner, bookTomorrow } = await setUpGrooming(salon);
+  const { owner, bookTomorrow } = await setUpBooking(salon);
   await bookTomorrow('Biscuit', '09:00');
   await bookTomorrow('Pepper', '11:30');
   await openTomorrow(page, salon);
@@ -113,7 +108,7 @@ test('a moved appointment shows its new time and the owner is told', async ({ pa
 });
 
 test('a cancelled appointment leaves the day and the owner is told', async ({ page, salon }) => {
-  const { owner, bookTomorrow } = await setUpGrooming(salon);
+  const { owner, bookTomorrow } = await setUpBooking(salon);
   await bookTomorrow('Biscuit', '09:00');
   await openTomorrow(page, salon);
   await pressButton(page, /Biscuit/);
@@ -133,7 +128,7 @@ test('a full day on a tablet has a column for each staff member and one for dayc
   page,
   salon,
 }) => {
-  const { bookTomorrow } = await setUpGrooming(salon);
+  const { bookTomorrow } = await setUpBooking(salon);
   const [bath, nailTrim, daycare] = await Promise.all([
     salon.addService({ name: 'Bath & brush', durationMin: 45 }),
     salon.addService({ name: 'Nail trim', durationMin: 15 }),

@@ -1,29 +1,27 @@
 import { cancelAppointment, updatePet } from '@/services/api/generated';
 
 import {
+  addMemberships,
+  CHECKED_IN_TITLE,
   checkScreen,
+  chooseAnswer,
   expect,
   getButton,
   getInput,
   getText,
+  HEALTH_QUESTION,
+  listAppointments,
+  listOpenVisits,
   openDevice,
   pickValue,
   pressButton,
+  readOwnerQrToken,
+  scanQrCode,
+  setUpGrooming,
   startOwnerFlow,
   startTapCount,
   test,
 } from './support';
-import {
-  addMemberships,
-  chooseAnswer,
-  HEALTH_QUESTION,
-  listAppointments,
-  listOpenVisits,
-  readOwnerQrToken,
-  setUpGrooming,
-} from './support/households';
-
-const CONFIRMATION_TITLE = "You're all checked in!";
 
 test('an appointment that starts in 20 minutes is checked in within four taps', async ({ page, salon }) => {
   const { owner, pet, service } = await setUpGrooming(salon);
@@ -35,7 +33,7 @@ test('an appointment that starts in 20 minutes is checked in within four taps', 
   await pressButton(page, 'Continue with Biscuit');
   await pressButton(page, 'Check in');
 
-  await expect(getText(page, CONFIRMATION_TITLE)).toBeVisible();
+  await expect(getText(page, CHECKED_IN_TITLE)).toBeVisible();
   expect(await listAppointments(owner)).toMatchObject([{ status: 'checked_in' }]);
   expect(await getTapCount()).toBeLessThanOrEqual(4);
 });
@@ -50,12 +48,11 @@ test('a scanned pass checks an appointment in within four taps', async ({ page, 
   await pressButton(page, 'Scan my pass');
   await expect(getInput(page, 'QR code text')).toBeVisible();
   await checkScreen(page, 'pass-scan');
-  await getInput(page, 'QR code text').fill(readOwnerQrToken(owner));
-  await page.keyboard.press('Enter');
+  await scanQrCode(page, readOwnerQrToken(owner));
   await pressButton(page, 'Continue with Biscuit');
   await pressButton(page, 'Check in');
 
-  await expect(getText(page, CONFIRMATION_TITLE)).toBeVisible();
+  await expect(getText(page, CHECKED_IN_TITLE)).toBeVisible();
   expect(await getTapCount()).toBeLessThanOrEqual(4);
 });
 
@@ -73,7 +70,7 @@ test('a member is checked in only once the required question is answered', async
   await chooseAnswer(page, HEALTH_QUESTION, 'No');
   await pressButton(page, 'Check in');
 
-  await expect(getText(page, CONFIRMATION_TITLE)).toBeVisible();
+  await expect(getText(page, CHECKED_IN_TITLE)).toBeVisible();
   expect(await listOpenVisits(owner)).toMatchObject([
     { status: 'open', answers: [{ prompt: HEALTH_QUESTION, value: false }] },
   ]);
@@ -104,7 +101,7 @@ test('a household passes the gate, answers once and checks in together', async (
   await pressButton(page, 'Continue');
   await pressButton(page, 'Check in');
 
-  await expect(getText(page, CONFIRMATION_TITLE)).toBeVisible();
+  await expect(getText(page, CHECKED_IN_TITLE)).toBeVisible();
   await checkScreen(page, 'check-in-confirmation');
   const visits = await listOpenVisits(owner);
   const answers = visits.map((visit) => [visit.pet.name, visit.answers.map(({ value }) => value)]);

@@ -1,9 +1,15 @@
 import { markVisitReady } from '@/services/api/generated';
 
 import {
+  addCoveredVisit,
+  addGroomingVisit,
+  addSavedCard,
+  CARD_PIN,
   checkScreen,
   expect,
   getText,
+  listOpenVisits,
+  listPayments,
   openDevice,
   pressButton,
   pressDigits,
@@ -11,14 +17,6 @@ import {
   startTapCount,
   test,
 } from './support';
-import {
-  addCoveredVisit,
-  addGroomingVisit,
-  addSavedCard,
-  CARD_PIN,
-  listOpenVisits,
-  listPayments,
-} from './support/payments';
 
 test('a household checks out by saved card in 4 taps, and pays only what is not covered', async ({
   page,

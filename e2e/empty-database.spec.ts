@@ -3,6 +3,10 @@ import type { Page } from '@playwright/test';
 import { formatTimeZone } from '@/utils/timeZones';
 
 import {
+  addAddOn,
+  addRoom,
+  addService,
+  addStaffMember,
   ADMIN_PIN,
   checkScreen,
   expect,
@@ -11,24 +15,18 @@ import {
   getText,
   openAdmin,
   OWNER_PHONE,
+  payByNewCard,
   pressButton,
-  pressDigits,
+  pressRow,
   readMail,
+  saveOpeningHours,
   selectOption,
   signIn,
   STAFF_PIN,
   startOwnerFlow,
   test,
+  typeStaffPin,
 } from './support';
-import {
-  addAddOn,
-  addRoom,
-  addService,
-  addStaffMember,
-  pressRow,
-  saveOpeningHours,
-} from './support/adminActions';
-import { payByNewCard } from './support/payments';
 
 const OWNER_EMAIL = 'first.customer@example.com';
 
@@ -88,8 +86,7 @@ async function bookFirstAppointment(page: Page) {
 
 async function clockIn(page: Page) {
   await pressButton(page, 'Staff clock');
-  await page.getByRole('tab', { name: 'Enter PIN' }).click();
-  await pressDigits(page, STAFF_PIN);
+  await typeStaffPin(page, STAFF_PIN);
   await pressButton(page, 'Continue');
   await pressButton(page, 'Clock In');
   await pressButton(page, 'Done');

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import * as api from '@/services/api/generated';
 
 import {
+  addPayment,
   checkScreen,
   expect,
   getButton,
@@ -46,8 +45,58 @@ async function bookGroom(salon: Salon, minutesFromNow = 20) {
   return { owner, appointment: await salon.addAppointment(pet.id, service.id, minutesFromNow) };
 }
 
-async function checkIn({ client }: Salon, appointment: api.Booking) {
+async function checkInAtDesk({ client }: Salon, appointment: api.Booking) {
   return (await api.checkInAtDesk({ client, path: { appointment_id: appointment.id } })).data;
+}
+
+async function addBusyMorning(salon: Salon) {
+  const { client } = salon;
+  const { owner, appointment } = await bookGroom(salon);
+  const [bath, nailTrim] = await Promise.all([
+    salon.addService({ name: 'Bath & brush', price: '45.00', requiredPetFields: ['rabiesExpiry'] }),
+    salon.addAddOn(appointment.serviceId),
+    salon.addRoom({ name: 'Wash room', capacity: 3 }),
+    salon.addStaff({ name: 'Lee Park', pin: '2222' }),
+    salon.addStaff({ name: 'Noor Haddad', pin: '3333' }),
+    api.updateLocationSettings({ client, body: { openingHours: salon.location.openingHours } }),
+  ]);
+  const bookBath = async (pet: Partial<api.PetInput>, minutesFromNow: number) =>
+    salon.addAppointment((await owner.addPet(pet)).id, bath.id, minutesFromNow);
+
+  await checkInAtDesk(salon, appointment);
+  await api.assignAddOn({
+    client: owner.client,
+    body: { appointmentId: appointment.id, addOnId: nailTrim.id },
+  });
+  const readyVisit = await checkInAtDesk(salon, await bookBath({ name: 'Pepper' }, -55));
+  await api.markVisitReady({ client, path: { visit_id: readyVisit.id } });
+  await bookBath({ name: 'Juniper' }, -22);
+  await checkInAtDesk(salon, await bookBath({ name: 'Waffles' }, 10));
+  await bookBath({ name: 'Olive', species: 'cat' }, 150);
+  await bookBath({ name: 'Clover', species: 'other', rabiesExpiry: null }, 270);
+
+  const [{ id: planId }, miso] = await Promise.all([
+    salon.addPlan(),
+    owner.addPet({ name: 'Miso', species: 'cat' }),
+  ]);
+  const { data: question } = await api.createQuestion({
+    client,
+    body: { planId, prompt: 'Any medication today?', kind: 'yesno' },
+  });
+  await addPayment(owner, {
+    planId,
+    petIds: [miso.id],
+    expectedTotal: '249.00',
+    manualPayment: { method: 'cash', pin: STAFF_PIN },
+  });
+  const { data: memberships } = await api.listOwnerMemberships({
+    client: owner.client,
+    path: { owner_id: owner.id },
+  });
+  await api.checkInMembership({
+    client: owner.client,
+    body: { membershipId: memberships[0]!.id, answers: [{ questionId: question.id, value: true }] },
+  });
 }
 
 test('a check-in at the kiosk appears on a desk device with no reload', async ({ page, kiosk, salon }) => {
@@ -107,7 +156,7 @@ test('Mark ready after a check-in at the desk e-mails the owner', async ({ page,
 });
 
 test('a visit whose price is adjusted to zero is checked out at the desk', async ({ page, salon }) => {
-  await checkIn(salon, (await bookGroom(salon)).appointment);
+  await checkInAtDesk(salon, (await bookGroom(salon)).appointment);
   await openDeskBoard(page, salon);
   await page.getByRole('tab', { name: 'Here 1' }).click();
   await pressButton(page, /^Biscuit/);
@@ -177,52 +226,3 @@ test("today's time grid opens at the current time", async ({ page, salon }) => {
   await expect(getText(page, /^8 AM$/)).not.toBeInViewport();
   await checkScreen(page, 'appointments-today');
 });
-
-async function addBusyMorning(salon: Salon) {
-  const { client } = salon;
-  const { owner, appointment } = await bookGroom(salon);
-  const [bath, nailTrim] = await Promise.all([
-    salon.addService({ name: 'Bath & brush', price: '45.00', requiredPetFields: ['rabiesExpiry'] }),
-    salon.addAddOn(appointment.serviceId),
-    salon.addRoom({ name: 'Wash room', capacity: 3 }),
-    salon.addStaff({ name: 'Lee Park', pin: '2222' }),
-    salon.addStaff({ name: 'Noor Haddad', pin: '3333' }),
-    api.updateLocationSettings({ client, body: { openingHours: salon.location.openingHours } }),
-  ]);
-  const bookBath = async (pet: Partial<api.PetInput>, minutesFromNow: number) =>
-    salon.addAppointment((await owner.addPet(pet)).id, bath.id, minutesFromNow);
-
-  await checkIn(salon, appointment);
-  await api.assignAddOn({
-    client: owner.client,
-    body: { appointmentId: appointment.id, addOnId: nailTrim.id },
-  });
-  const readyVisit = await checkIn(salon, await bookBath({ name: 'Pepper' }, -55));
-  await api.markVisitReady({ client, path: { visit_id: readyVisit.id } });
-  await bookBath({ name: 'Juniper' }, -22);
-  await checkIn(salon, await bookBath({ name: 'Waffles' }, 10));
-  await bookBath({ name: 'Olive', species: 'cat' }, 150);
-  await bookBath({ name: 'Clover', species: 'other', rabiesExpiry: null }, 270);
-
-  const [{ id: planId }, miso] = await Promise.all([
-    salon.addPlan(),
-    owner.addPet({ name: 'Miso', species: 'cat' }),
-  ]);
-  const { data: question } = await api.createQuestion({
-    client,
-    body: { planId, prompt: 'Any medication today?', kind: 'yesno' },
-  });
-  const payment = { idempotencyKey: randomUUID(), expectedTotal: '249.00', planId, petIds: [miso.id] };
-  await api.createPayment({
-    client: owner.client,
-    body: { ...payment, manualPayment: { method: 'cash', pin: STAFF_PIN } },
-  });
-  const { data: memberships } = await api.listOwnerMemberships({
-    client: owner.client,
-    path: { owner_id: owner.id },
-  });
-  await api.checkInMembership({
-    client: owner.client,
-    body: { membershipId: memberships[0]!.id, answers: [{ questionId: question.id, value: true }] },
-  });
-}

@@ -8,6 +8,7 @@ import {
   getInput,
   getText,
   longPressLogo,
+  OFFLINE_BANNER,
   openAdmin,
   openDevice,
   OWNER_PHONE,
@@ -16,8 +17,6 @@ import {
   Salon,
   test,
 } from './support';
-
-const OFFLINE_BANNER = 'Offline — check-in and payments unavailable';
 
 test('Home shows the location and six tiles', async ({ page, salon }) => {
   await salon.addPlan({ price: '59.00' });

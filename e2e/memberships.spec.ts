@@ -1,27 +1,23 @@
 import { createFreeMemberships, listOwnerMemberships } from '@/services/api/generated';
-import { addDays, formatDate } from '@/utils/dates';
-import { getWallClock } from '@/utils/timeZones';
+import { formatDate } from '@/utils/dates';
 
 import {
+  addDaycare,
   checkScreen,
   expect,
   getButton,
   getInput,
   getText,
+  listPayments,
   openDevice,
+  payByNewCard,
   pickValue,
   pressButton,
   pressDigits,
-  type Salon,
   STAFF_PIN,
   startOwnerFlow,
   test,
 } from './support';
-import { addDaycare, listPayments, payByNewCard } from './support/payments';
-
-function getDateFromToday(salon: Salon, dayCount: number) {
-  return addDays(getWallClock(Date.now(), salon.location.timezone).date, dayCount);
-}
 
 test('a plan bought by card is active through the end of its period', async ({ page, salon }) => {
   const daycare = await addDaycare(salon);
@@ -40,7 +36,7 @@ test('a plan bought by card is active through the end of its period', async ({ p
 
   await payByNewCard(page, '$249.00');
 
-  const endsOn = getDateFromToday(salon, 30);
+  const endsOn = salon.getDate(30);
   await expect(getText(page, 'Welcome to the club!')).toBeVisible();
   await expect(getText(page, `Valid through ${formatDate(endsOn)}`)).toBeVisible();
   await checkScreen(page, 'membership-confirmation');
@@ -90,11 +86,11 @@ test('the gate blocks a purchase until a future rabies date is entered, and Back
   await pressButton(page, 'Choose pets');
   await pressButton(page, 'Continue with Biscuit');
   await expect(getButton(page, 'Save and continue')).toBeDisabled();
-  await pickValue(page, 'Rabies vaccine expires', getDateFromToday(salon, -1));
+  await pickValue(page, 'Rabies vaccine expires', salon.getDate(-1));
   await expect(getButton(page, 'Save and continue')).toBeDisabled();
   await checkScreen(page, 'missing-details-gate');
 
-  await pickValue(page, 'Rabies vaccine expires', getDateFromToday(salon, 365));
+  await pickValue(page, 'Rabies vaccine expires', salon.getDate(365));
   await pressButton(page, 'Save and continue');
 
   await expect(getText(page, 'Daycare Club for Biscuit')).toBeVisible();

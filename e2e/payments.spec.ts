@@ -1,29 +1,27 @@
 import { adjustVisitPrice, listSavedCards, updateLocationSettings } from '@/services/api/generated';
 
 import {
+  addGroomingVisit,
+  addSavedCard,
+  APPROVED_CARD_NUMBER,
+  CARD_PIN,
   checkScreen,
+  DECLINED_CARD_NUMBER,
   expect,
   getButton,
   getText,
+  listOpenVisits,
+  listPayments,
+  openCheckOutPayment,
+  payByNewCard,
   pressButton,
   pressDigits,
   readMail,
   Salon,
   STAFF_PIN,
+  submitCardForm,
   test,
 } from './support';
-import {
-  addGroomingVisit,
-  addSavedCard,
-  APPROVED_CARD_NUMBER,
-  CARD_PIN,
-  DECLINED_CARD_NUMBER,
-  listOpenVisits,
-  listPayments,
-  openCheckOutPayment,
-  payByNewCard,
-  submitCardForm,
-} from './support/payments';
 
 test('a declined card leaves the Visit open, and a saved card then closes it', async ({ page, salon }) => {
   const { owner, pet } = await addGroomingVisit(salon, '90.00');

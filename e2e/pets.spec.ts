@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { listPets } from '@/services/api/generated';
 
 import {
@@ -8,20 +6,12 @@ import {
   getButton,
   getInput,
   getText,
-  openDevice,
+  openPetList,
   pickValue,
   pressButton,
-  type Salon,
   selectOption,
-  startOwnerFlow,
   test,
 } from './support';
-
-async function openPetList(page: Page, salon: Salon) {
-  await openDevice(page, salon);
-  await startOwnerFlow(page, 'Check in');
-  await pressButton(page, 'My pets');
-}
 
 test("the breed sheet suggests the breeds of the pet's species", async ({ page, salon }) => {
   await salon.addOwner();

@@ -7,18 +7,15 @@ import {
   getButton,
   getText,
   openAdmin,
-  openDevice,
+  openPetList,
   pressButton,
   type Salon,
-  startOwnerFlow,
   test,
 } from './support';
 
 async function openPetEditor(page: Page, salon: Salon) {
   await (await salon.addOwner()).addPet();
-  await openDevice(page, salon);
-  await startOwnerFlow(page, 'Check in');
-  await pressButton(page, 'My pets');
+  await openPetList(page, salon);
   await pressButton(page, /^Biscuit/);
 }
 

@@ -1,16 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  ADMINISTRATOR,
-  checkScreen,
-  expect,
-  getButton,
-  getText,
-  pressButton,
-  Salon,
-  signIn,
-  test,
-} from './support';
+import { checkScreen, expect, getButton, getText, pressButton, Salon, signIn, test } from './support';
 
 test('bad credentials show an inline error', async ({ page }) => {
   await signIn(page, { email: 'nobody@example.com', password: 'wrong' });

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { checkInAppointment, createTimeEntry, getTimesheet } from '@/services/api/generated';
 
 import {
@@ -8,8 +6,8 @@ import {
   denyCamera,
   expect,
   getButton,
-  getInput,
   getText,
+  OFFLINE_BANNER,
   openAdmin,
   openDevice,
   pickValue,
@@ -17,23 +15,14 @@ import {
   pressDigits,
   readMail,
   type Salon,
+  scanQrCode,
   STAFF_PIN,
   startTapCount,
   test,
+  typeStaffPin,
 } from './support';
 
-const OFFLINE_BANNER = 'Offline — check-in and payments unavailable';
 const MAX_SHIFT_DURATION_MS = 16 * 60 * 60 * 1000;
-
-async function scanBadge(page: Page, badgeToken: string) {
-  await getInput(page, 'QR code text').fill(badgeToken);
-  await getInput(page, 'QR code text').press('Enter');
-}
-
-async function typePin(page: Page, pin: string) {
-  await page.getByRole('tab', { name: 'Enter PIN' }).click();
-  await pressDigits(page, pin);
-}
 
 async function fetchTimesheet(salon: Salon) {
   return (await getTimesheet({ client: salon.client })).data;
@@ -47,7 +36,7 @@ test('acceptance 11: a badge scan opens a time entry, and a second scan closes i
   await openDevice(page, salon);
   await pressButton(page, 'Staff clock');
   await checkScreen(page, 'staff-clock-badge');
-  await scanBadge(page, badgeToken);
+  await scanQrCode(page, badgeToken);
   await expect(getText(page, 'No pets yet')).toBeVisible();
   await checkScreen(page, 'staff-day-empty');
   await pressButton(page, 'Clock In');
@@ -55,7 +44,7 @@ test('acceptance 11: a badge scan opens a time entry, and a second scan closes i
   expect((await fetchTimesheet(salon)).entries).toMatchObject([{ method: 'qr', clockOut: null }]);
 
   await pressButton(page, 'Staff clock');
-  await scanBadge(page, badgeToken);
+  await scanQrCode(page, badgeToken);
   await pressButton(page, 'Clock Out');
 
   await expect(getText(page, /^Clocked out at/)).toBeVisible();
@@ -69,7 +58,7 @@ test('clocking in by badge takes 2 taps', async ({ page, salon }) => {
   const getTapCount = await startTapCount(page);
 
   await pressButton(page, 'Staff clock');
-  await scanBadge(page, badgeToken);
+  await scanQrCode(page, badgeToken);
   await pressButton(page, 'Clock In');
 
   await expect(getText(page, /^Clocked in at/)).toBeVisible();
@@ -108,7 +97,7 @@ test('a clock-in saved while the API is down survives a restart and is sent when
   await openDevice(page, salon);
   await pressButton(page, 'Staff clock');
   await page.route(`${API_URL}/**`, (route) => route.abort());
-  await scanBadge(page, badgeToken);
+  await scanQrCode(page, badgeToken);
   await expect(getText(page, 'Clocking in or out?')).toBeVisible();
   await checkScreen(page, 'staff-clock-offline-badge');
   await pressButton(page, 'Clock In');
@@ -131,14 +120,14 @@ test('a badge still works after five wrong PINs have locked the pad', async ({ p
   await openDevice(page, salon);
   await pressButton(page, 'Staff clock');
   for (let attempt = 0; attempt < 5; attempt += 1) {
-    await typePin(page, '9999');
+    await typeStaffPin(page, '9999');
     await pressButton(page, 'Continue');
   }
   await expect(getText(page, /Too many tries\. Try again in/)).toBeVisible();
   await checkScreen(page, 'staff-clock-locked');
 
   await page.getByRole('tab', { name: 'Scan badge' }).click();
-  await scanBadge(page, badgeToken);
+  await scanQrCode(page, badgeToken);
 
   await expect(getText(page, 'Hi, Dana')).toBeVisible();
 });
@@ -153,7 +142,7 @@ test('Mark ready at the Staff Clock e-mails the owner', async ({ page, salon }) 
   await checkInAppointment({ client: owner.client, path: { appointment_id: appointment.id }, body: {} });
   await openDevice(page, salon);
   await pressButton(page, 'Staff clock');
-  await scanBadge(page, badgeToken);
+  await scanQrCode(page, badgeToken);
   await expect(getText(page, 'Expected')).toBeVisible();
   await checkScreen(page, 'staff-day');
 
@@ -171,7 +160,7 @@ test('a forgotten clock-out asks for the real end time before the next clock-in'
   await openDevice(page, salon);
   await expect.poll(async () => (await fetchTimesheet(salon)).reviewEntries).toHaveLength(1);
   await pressButton(page, 'Staff clock');
-  await scanBadge(page, badgeToken);
+  await scanQrCode(page, badgeToken);
   await expect(getText(page, 'Your last shift is still open')).toBeVisible();
   await checkScreen(page, 'staff-day-stale');
 

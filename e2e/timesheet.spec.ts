@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 
 import { createTimeEntry, getTimesheet, replayClockEvents } from '@/services/api/generated';
-import { getInstant, getWallClock } from '@/utils/timeZones';
 
 import {
   checkScreen,
   expect,
+  exportCsv,
   getButton,
   getInput,
   getText,
@@ -20,12 +19,8 @@ import {
   test,
 } from './support';
 
-function getInstantToday({ location: { timezone } }: Salon, time: string) {
-  return getInstant({ date: getWallClock(Date.now(), timezone).date, time }, timezone);
-}
-
 async function addEntry(salon: Salon, staffId: string, startTime: string, endTime: string) {
-  const times = { clockIn: getInstantToday(salon, startTime), clockOut: getInstantToday(salon, endTime) };
+  const times = { clockIn: salon.getInstant(startTime), clockOut: salon.getInstant(endTime) };
   await createTimeEntry({
     client: salon.client,
     body: { staffId, reason: 'Left the badge at home', ...times },
@@ -95,8 +90,8 @@ test('held events are added to the timesheet or dismissed', async ({ page, salon
     client: salon.client,
     body: {
       events: [
-        { eventId: randomUUID(), action: 'in', occurredAt: getInstantToday(salon, '07:00'), pin: '9999' },
-        { eventId: randomUUID(), action: 'out', occurredAt: getInstantToday(salon, '09:00'), pin: STAFF_PIN },
+        { eventId: randomUUID(), action: 'in', occurredAt: salon.getInstant('07:00'), pin: '9999' },
+        { eventId: randomUUID(), action: 'out', occurredAt: salon.getInstant('09:00'), pin: STAFF_PIN },
       ],
     },
   });
@@ -127,11 +122,8 @@ test('the export holds the shown shifts and totals', async ({ page, salon }) => 
   await addEntry(salon, staff.id, '06:00', '09:30');
   await openDevice(page, salon);
   await openAdmin(page, 'Timesheet');
-  const downloadEvent = page.waitForEvent('download');
+  const { content } = await exportCsv(page);
 
-  await pressButton(page, 'Export CSV');
-
-  const content = readFileSync(await (await downloadEvent).path(), 'utf8');
   expect(content).toMatch(/"Dana Reyes","Shift",".* 06:00",".* 09:30","210"/);
   expect(content).toMatch(/"Dana Reyes","Total",.*"3\.50"/);
 });

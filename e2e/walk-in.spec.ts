@@ -1,26 +1,24 @@
 import { bookWalkIn, getWalkInSlot } from '@/services/api/generated';
 
 import {
+  addMemberships,
+  CHECKED_IN_TITLE,
   checkScreen,
+  chooseAnswer,
   expect,
   getButton,
   getText,
+  HEALTH_QUESTION,
+  listAppointments,
+  listOpenVisits,
   openDevice,
   pressButton,
+  setUpGrooming,
   startOwnerFlow,
   startTapCount,
   test,
 } from './support';
-import {
-  addMemberships,
-  chooseAnswer,
-  HEALTH_QUESTION,
-  listAppointments,
-  listOpenVisits,
-  setUpGrooming,
-} from './support/households';
 
-const CONFIRMATION_TITLE = "You're all checked in!";
 const CONFIRM_LABEL = /^Check in for/;
 const QUARTER_HOUR_MS = 15 * 60_000;
 
@@ -38,7 +36,7 @@ test('a walk-in is checked in for the next quarter hour within four taps', async
   await pressButton(page, /^Full groom/);
   await pressButton(page, CONFIRM_LABEL);
 
-  await expect(getText(page, CONFIRMATION_TITLE)).toBeVisible();
+  await expect(getText(page, CHECKED_IN_TITLE)).toBeVisible();
   const [appointment] = await listAppointments(owner);
   expect(appointment).toMatchObject({ source: 'walkin', status: 'checked_in' });
   expect(Date.parse(appointment!.start)).toBeGreaterThanOrEqual(nextQuarterHour);
@@ -60,7 +58,7 @@ test("a covered walk-in passes the gate and stores the plan's answers", async ({
   await expect(getText(page, '$0.00')).toBeVisible();
   await pressButton(page, CONFIRM_LABEL);
 
-  await expect(getText(page, CONFIRMATION_TITLE)).toBeVisible();
+  await expect(getText(page, CHECKED_IN_TITLE)).toBeVisible();
   expect(await listOpenVisits(owner)).toMatchObject([
     { planName: 'Groom Club', answers: [{ value: false }] },
   ]);
@@ -82,7 +80,7 @@ test('a slot that another kiosk took is replaced by the next one', async ({ page
   await checkScreen(page, 'walk-in-conflict');
   await pressButton(page, CONFIRM_LABEL);
 
-  await expect(getText(page, CONFIRMATION_TITLE)).toBeVisible();
+  await expect(getText(page, CHECKED_IN_TITLE)).toBeVisible();
   const [appointment] = await listAppointments(owner);
   expect(Date.parse(appointment!.start)).toBe(Date.parse(takenSlot.end));
 });
@@ -107,7 +105,7 @@ test('a second pet gets the same service and add-ons', async ({ page, salon }) =
   await pressButton(page, /^Miso/);
   await pressButton(page, CONFIRM_LABEL);
 
-  await expect(getText(page, CONFIRMATION_TITLE)).toBeVisible();
+  await expect(getText(page, CHECKED_IN_TITLE)).toBeVisible();
   expect(await listAppointments(owner)).toMatchObject([
     { pet: { name: 'Biscuit' }, addOns: [{ name: 'Nail trim' }] },
     { pet: { name: 'Miso' }, addOns: [{ name: 'Nail trim' }] },

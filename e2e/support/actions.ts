@@ -56,6 +56,16 @@ export async function selectOption(page: Page, label: string, searchText: string
   await page.getByRole('dialog').getByRole('button', { name: searchText }).first().click();
 }
 
+export async function scanQrCode(page: Page, text: string) {
+  await getInput(page, 'QR code text').fill(text);
+  await getInput(page, 'QR code text').press('Enter');
+}
+
+export async function typeStaffPin(page: Page, pin: string) {
+  await page.getByRole('tab', { name: 'Enter PIN' }).click();
+  await pressDigits(page, pin);
+}
+
 export async function signIn(page: Page, { email, password } = ADMINISTRATOR) {
   await page.goto('/');
   await getInput(page, 'E-mail').fill(email);
@@ -63,13 +73,24 @@ export async function signIn(page: Page, { email, password } = ADMINISTRATOR) {
   await pressButton(page, 'Sign in');
 }
 
-/** Taps a Home tile, then passes Lookup and the last-4 check. */
-export async function startOwnerFlow(page: Page, tile: string, phone = OWNER_PHONE) {
+/** Taps a Home tile, then searches for `phone`. */
+export async function lookUpOwner(page: Page, tile: string, phone = OWNER_PHONE) {
   await pressButton(page, tile);
   await pressDigits(page, phone);
   await pressButton(page, 'Find me');
+}
+
+/** Taps a Home tile, then passes Lookup and the last-4 check. */
+export async function startOwnerFlow(page: Page, tile: string, phone = OWNER_PHONE) {
+  await lookUpOwner(page, tile, phone);
   await expect(getText(page, 'Is this you?')).toBeVisible();
   await pressDigits(page, phone.slice(-4));
+}
+
+export async function openPetList(page: Page, salon: Salon) {
+  await openDevice(page, salon);
+  await startOwnerFlow(page, 'Check in');
+  await pressButton(page, 'My pets');
 }
 
 export async function longPressLogo(page: Page) {

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, type Page } from '@playwright/test';
 
 import { getButton, getInput, pickValue, pressButton } from './actions';
@@ -76,4 +78,14 @@ export async function addAddOn(
   await getInput(page, 'Duration').fill(durationMin);
   await submitForm(page, 'Save add-on');
   await pressButton(page, 'Back');
+}
+
+export async function exportCsv(page: Page) {
+  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Export CSV')]);
+  return { fileName: download.suggestedFilename(), content: await readFile(await download.path(), 'utf8') };
+}
+
+export async function deleteRecord(page: Page, label: string) {
+  await pressButton(page, label);
+  await pressButton(page, 'Yes, delete');
 }

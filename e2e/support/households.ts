@@ -5,11 +5,9 @@ import type { Page } from '@playwright/test';
 import * as api from '@/services/api/generated';
 
 import { getDatabaseUrl } from './environment';
-import type { Salon } from './salon';
+import type { Salon, TestOwner } from './salon';
 
 export const HEALTH_QUESTION = 'Any coughing or tummy trouble today?';
-
-type TestOwner = Awaited<ReturnType<Salon['addOwner']>>;
 
 /** Adds Dana, a table, Full groom with a Nail trim add-on, and an owner with Biscuit. */
 export async function setUpGrooming(

@@ -5,15 +5,13 @@ import type { Page } from '@playwright/test';
 import * as api from '@/services/api/generated';
 
 import { openDevice, pressButton, startOwnerFlow } from './actions';
-import type { Salon } from './salon';
+import type { Salon, TestOwner } from './salon';
 
 export const APPROVED_CARD_NUMBER = '4242424242424242';
 export const DECLINED_CARD_NUMBER = '4000000000000002';
 export const CARD_PIN = '1357';
 
-type Owner = Awaited<ReturnType<Salon['addOwner']>>;
-
-export async function addOpenVisit(salon: Salon, owner: Owner, petId: string, serviceId: string) {
+async function addOpenVisit(salon: Salon, owner: TestOwner, petId: string, serviceId: string) {
   const appointment = await salon.addAppointment(petId, serviceId);
   const path = { appointment_id: appointment.id };
   return (await api.checkInAppointment({ client: owner.client, path, body: {} })).data;
@@ -35,7 +33,7 @@ export async function addDaycare(salon: Salon) {
 }
 
 /** Adds a cat, Miso, who is checked in for daycare that her membership covers. */
-export async function addCoveredVisit(salon: Salon, owner: Owner) {
+export async function addCoveredVisit(salon: Salon, owner: TestOwner) {
   const daycare = await addDaycare(salon);
   const plan = await salon.addPlan({ price: '0', coveredServiceIds: [daycare.id] });
   const pet = await owner.addPet({ name: 'Miso', species: 'cat' });
@@ -43,27 +41,28 @@ export async function addCoveredVisit(salon: Salon, owner: Owner) {
   return addOpenVisit(salon, owner, pet.id, daycare.id);
 }
 
-/** Saves Visa 4242 behind `CARD_PIN`. Only a payment saves a card, so this buys a plan that covers nothing. */
-export async function addSavedCard(salon: Salon, { client }: Owner, petId: string) {
-  const plan = await salon.addPlan({ name: 'Treat Club', price: '5.00' });
+/** Submits `cardNumber` to a new card page, and returns the id of its card entry. */
+export async function addCardEntry({ client }: TestOwner, cardNumber = APPROVED_CARD_NUMBER) {
   const { data: entry } = await api.createCardEntry({ client });
-  const form = new URLSearchParams({ card_number: APPROVED_CARD_NUMBER, expiry: '12/99', cvc: '123' });
+  const form = new URLSearchParams({ card_number: cardNumber, expiry: '12/99', cvc: '123' });
   await fetch(entry.url, { method: 'POST', body: form });
-  await api.createPayment({
-    client,
-    body: {
-      planId: plan.id,
-      petIds: [petId],
-      expectedTotal: plan.price,
-      idempotencyKey: randomUUID(),
-      newCard: { cardEntryId: entry.id, saveCard: true },
-      cardPin: CARD_PIN,
-    },
-  });
+  return entry.id;
 }
 
-export async function listOpenVisits({ client, id }: Owner) {
-  return (await api.listOwnerVisits({ client, path: { owner_id: id } })).data;
+export async function addPayment({ client }: TestOwner, body: Omit<api.PaymentInput, 'idempotencyKey'>) {
+  return (await api.createPayment({ client, body: { ...body, idempotencyKey: randomUUID() } })).data;
+}
+
+/** Saves Visa 4242 behind `CARD_PIN`. Only a payment saves a card, so this buys a plan that covers nothing. */
+export async function addSavedCard(salon: Salon, owner: TestOwner, petId: string) {
+  const plan = await salon.addPlan({ name: 'Treat Club', price: '5.00' });
+  await addPayment(owner, {
+    planId: plan.id,
+    petIds: [petId],
+    expectedTotal: plan.price,
+    newCard: { cardEntryId: await addCardEntry(owner), saveCard: true },
+    cardPin: CARD_PIN,
+  });
 }
 
 export async function listPayments({ client }: Salon, purpose: api.Payment['purpose']) {

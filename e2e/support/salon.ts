@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import * as api from '@/services/api/generated';
 import { type Client, createClient } from '@/services/api/generated/client';
+import { addDays } from '@/utils/dates';
+import { getInstant, getWallClock } from '@/utils/timeZones';
 
 import { API_URL } from './environment';
 import { findMidMorningTimeZone } from './timeZones';
@@ -10,6 +12,8 @@ export const ADMINISTRATOR = { email: 'manager@example.com', password: 'wagdesk-
 export const ADMIN_PIN = '2468';
 export const OWNER_PHONE = '2015550123';
 export const STAFF_PIN = '1111';
+
+export type TestOwner = Awaited<ReturnType<Salon['addOwner']>>;
 
 function createApiClient(bearerToken?: string, sessionToken?: string): Client {
   const client = createClient({
@@ -47,6 +51,16 @@ export class Salon {
       body: { pin: ADMIN_PIN },
     });
     return new Salon(location, createApiClient(device.token, admin.sessionToken), client, device.token);
+  }
+
+  /** Returns the location's `YYYY-MM-DD` date, `dayOffset` days from today. */
+  getDate(dayOffset = 0) {
+    return addDays(getWallClock(Date.now(), this.location.timezone).date, dayOffset);
+  }
+
+  /** Returns the instant of an `HH:MM` time at the location, `dayOffset` days from today. */
+  getInstant(time: string, dayOffset = 0) {
+    return getInstant({ date: this.getDate(dayOffset), time }, this.location.timezone);
   }
 
   async bindDevice(role: 'kiosk' | 'desk') {

@@ -1,6 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+export const OFFLINE_BANNER = 'Offline — check-in and payments unavailable';
+export const CHECKED_IN_TITLE = "You're all checked in!";
+
 const VIEWPORTS = [
   { width: 360, height: 640 },
   { width: 390, height: 844 },
