@@ -19,7 +19,7 @@ import {
   test,
 } from './support';
 
-test('a room is added, edited and deleted', async ({ page, salon }) => {
+test('a room is added and edited', async ({ page, salon }) => {
   await openDevice(page, salon);
   await openAdmin(page, 'Rooms');
   await expect(getText(page, 'No rooms yet')).toBeVisible();
@@ -34,9 +34,16 @@ test('a room is added, edited and deleted', async ({ page, salon }) => {
   await checkScreen(page, 'admin-room-editor');
   await submitForm(page, 'Save room');
   await expect(getButton(page, /^Garden/)).toContainText('Play yard · 8 pets at a time');
+});
 
-  await pressRow(page, 'Garden');
+test('a deleted room leaves the list', async ({ page, salon }) => {
+  await salon.addRoom();
+  await openDevice(page, salon);
+  await openAdmin(page, 'Rooms');
+  await pressRow(page, 'Table 1');
+
   await deleteRecord(page, 'Delete room');
+
   await expect(getText(page, 'No rooms yet')).toBeVisible();
 });
 
@@ -60,7 +67,7 @@ test('deleting a booked room is refused with the reason', async ({ page, salon }
   await checkScreen(page, 'admin-delete-refused');
 });
 
-test('a service and its add-on are added, edited and deleted', async ({ page, salon }) => {
+test('a service and its add-on are added and edited', async ({ page, salon }) => {
   await openDevice(page, salon);
   await openAdmin(page, 'Services');
   await expect(getText(page, 'No services yet')).toBeVisible();
@@ -87,12 +94,29 @@ test('a service and its add-on are added, edited and deleted', async ({ page, sa
       addOns: [{ price: '15.00', skillTag: 'grooming', roomType: null }],
     },
   ]);
+});
 
+test('a deleted add-on leaves its service', async ({ page, salon }) => {
+  await salon.addAddOn((await salon.addService()).id);
+  await openDevice(page, salon);
+  await openAdmin(page, 'Services');
+  await pressRow(page, 'Full groom');
   await pressRow(page, 'Nail trim');
+
   await deleteRecord(page, 'Delete add-on');
+
   await expect(getText(page, 'No add-ons yet')).toBeVisible();
+});
+
+test('a deleted service leaves the list', async ({ page, salon }) => {
+  await salon.addService();
+  await openDevice(page, salon);
+  await openAdmin(page, 'Services');
+  await pressRow(page, 'Full groom');
+
   await pressButton(page, 'Edit service');
   await deleteRecord(page, 'Delete service');
+
   await expect(getText(page, 'No services yet')).toBeVisible();
 });
 
@@ -123,7 +147,7 @@ test('services and add-ons that nobody can serve say so', async ({ page, salon }
   await checkScreen(page, 'admin-service-details');
 });
 
-test('a plan and its question are added, edited and deleted', async ({ page, salon }) => {
+test('a plan and its question are added and edited', async ({ page, salon }) => {
   const service = await salon.addService({ name: 'Daycare' });
   await salon.addService();
   await openDevice(page, salon);
@@ -155,12 +179,30 @@ test('a plan and its question are added, edited and deleted', async ({ page, sal
       questions: [{ kind: 'choice', options: ['Calm', 'Playful'], required: true }],
     },
   ]);
+});
 
-  await pressRow(page, 'How is their energy');
+test('a deleted question leaves its plan', async ({ page, salon }) => {
+  const { id: planId } = await salon.addPlan();
+  await createQuestion({ client: salon.client, body: { planId, prompt: 'Any medication?', kind: 'text' } });
+  await openDevice(page, salon);
+  await openAdmin(page, 'Memberships');
+  await pressRow(page, 'Daycare Club');
+  await pressRow(page, 'Any medication');
+
   await deleteRecord(page, 'Delete question');
+
   await expect(getText(page, 'No questions yet')).toBeVisible();
+});
+
+test('a deleted plan leaves the list', async ({ page, salon }) => {
+  await salon.addPlan();
+  await openDevice(page, salon);
+  await openAdmin(page, 'Memberships');
+  await pressRow(page, 'Daycare Club');
+
   await pressButton(page, 'Edit plan');
   await deleteRecord(page, 'Delete plan');
+
   await expect(getText(page, 'No plans yet')).toBeVisible();
 });
 

@@ -98,7 +98,7 @@ test('changed settings are saved and reach the kiosk', async ({ page, salon }) =
   ).toBeTruthy();
 });
 
-test('opening hours are copied to the open days and can end at midnight', async ({ page, salon }) => {
+test('a closing time before the opening time is refused', async ({ page, salon }) => {
   await openDevice(page, salon);
   await openAdmin(page, 'Settings');
   await pressRow(page, 'Opening hours');
@@ -108,8 +108,16 @@ test('opening hours are copied to the open days and can end at midnight', async 
   await pressButton(page, 'Save hours');
   await expect(page.getByRole('alert').first()).toContainText('Closing time must be after opening time.');
   await checkScreen(page, 'admin-day-hours');
+});
+
+test('hours that end at midnight are copied to the open days only', async ({ page, salon }) => {
+  await openDevice(page, salon);
+  await openAdmin(page, 'Settings');
+  await pressRow(page, 'Opening hours');
+  await pressRow(page, 'Sunday');
   await pressChip(page, 'Closed');
   await submitForm(page, 'Save hours');
+
   await saveOpeningHours(page, { openTime: '09:30', closeTime: '00:00' });
 
   expect((await getLocationSettings({ client: salon.client })).data.openingHours).toEqual(

@@ -3,6 +3,7 @@ import { getStaffBadge, identifyStaff } from '@/services/api/generated';
 import {
   addStaffMember,
   checkScreen,
+  deleteRecord,
   expect,
   getButton,
   getInput,
@@ -16,7 +17,7 @@ import {
   test,
 } from './support';
 
-test('a staff member is added, edited, deactivated, reactivated and deleted', async ({ page, salon }) => {
+test('a staff member is added and edited', async ({ page, salon }) => {
   await openDevice(page, salon);
   await openAdmin(page, 'Staff');
   await expect(getText(page, 'No staff yet')).toBeVisible();
@@ -29,15 +30,29 @@ test('a staff member is added, edited, deactivated, reactivated and deleted', as
   await checkScreen(page, 'admin-staff-editor');
   await submitForm(page, 'Save staff member');
   await expect(getText(page, 'Grooming · Nails')).toBeVisible();
+});
+
+test('a deactivated staff member can be reactivated', async ({ page, salon }) => {
+  await salon.addStaff({ clockedIn: false });
+  await openDevice(page, salon);
+  await openAdmin(page, 'Staff');
+  await pressRow(page, 'Dana Reyes');
 
   await pressButton(page, 'Deactivate');
   await pressButton(page, 'Yes, deactivate');
   await expect(getText(page, /^Inactive$/)).toBeVisible();
   await pressButton(page, 'Reactivate');
   await expect(getText(page, 'Not clocked in')).toBeVisible();
+});
 
-  await pressButton(page, 'Delete staff member');
-  await pressButton(page, 'Yes, delete');
+test('a deleted staff member leaves the list', async ({ page, salon }) => {
+  await salon.addStaff({ clockedIn: false });
+  await openDevice(page, salon);
+  await openAdmin(page, 'Staff');
+  await pressRow(page, 'Dana Reyes');
+
+  await deleteRecord(page, 'Delete staff member');
+
   await expect(getText(page, 'No staff yet')).toBeVisible();
 });
 
