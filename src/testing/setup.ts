@@ -17,6 +17,7 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
+jest.mock('socket.io-client', () => ({ io: () => ({ on: jest.fn(), disconnect: jest.fn() }) }));
 // Its timer would update every screen outside `act`.
 jest.mock('@/components/layout/DoubleTapGuard', () => ({ DoubleTapGuard: () => null }));
 
