@@ -106,7 +106,7 @@ test('a closing time before the opening time is refused', async ({ page, salon }
   await pressRow(page, 'Sunday');
   await pickValue(page, 'Closes', '07:00');
   await pressButton(page, 'Save hours');
-  await expect(page.getByRole('alert').first()).toContainText('Closing time must be after opening time.');
+  await expect(page.getByRole('alert')).toContainText('Closing time must be after opening time.');
   await checkScreen(page, 'admin-day-hours');
 });
 
