@@ -50,7 +50,7 @@ def init_celery(app: Flask) -> None:
 def build_broker_config(redis_url: str | None) -> dict[str, Any]:
     """Without `redis_url`, tasks run in the calling process instead of going to Celery's default broker."""
     if not redis_url:
-        return {"broker_url": "memory://", "task_always_eager": True}
+        return {"broker_url": "memory://localhost/", "task_always_eager": True}
     return {
         "broker_url": redis_url,
         "broker_transport": "wagdesk.core.redis_transport:RedisTransport",
