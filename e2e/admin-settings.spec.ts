@@ -75,11 +75,6 @@ test('changed settings are saved and reach the kiosk', async ({ page, salon }) =
   await pressChip(page, '5 minutes');
   await checkScreen(page, 'admin-settings-idle-timeout');
   await submitForm(page, 'Save');
-  await pressRow(page, 'Admin PIN');
-  await getInput(page, 'New admin PIN').fill('135790');
-  await getInput(page, 'Repeat the PIN').fill('135790');
-  await checkScreen(page, 'admin-settings-pin');
-  await submitForm(page, 'Save');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back to kiosk');
 
@@ -93,6 +88,19 @@ test('changed settings are saved and reach the kiosk', async ({ page, salon }) =
     waiverText: 'Be kind.\n\nBe on time.',
     idleTimeoutSec: 300,
   });
+});
+
+test('a changed admin PIN opens Admin', async ({ page, salon }) => {
+  await openDevice(page, salon);
+  await openAdmin(page, 'Settings');
+  await pressRow(page, 'Admin PIN');
+  await getInput(page, 'New admin PIN').fill('135790');
+  await getInput(page, 'Repeat the PIN').fill('135790');
+  await checkScreen(page, 'admin-settings-pin');
+
+  await pressButton(page, 'Save');
+
+  await expect(getText(page, 'Admin PIN changed')).toBeVisible();
   expect(
     (await unlockAdmin({ client: salon.client, body: { pin: '135790' } })).data.sessionToken,
   ).toBeTruthy();

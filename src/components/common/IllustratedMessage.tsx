@@ -32,7 +32,7 @@ export function IllustratedMessage({ illustration, title, message, children }: I
         source={images[illustration]}
         style={[isShort ? styles.smallImage : styles.image, springStyle]}
       />
-      <Text align="center" role="heading" variant="title">
+      <Text align="center" role="heading" variant={isShort ? 'heading' : 'title'}>
         {title}
       </Text>
       {message ? (

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
   },
-  buttons: { flexGrow: 1, minWidth: 70, paddingHorizontal: spacing.sm },
+  buttons: { flexGrow: 1, minWidth: sizes.control, paddingHorizontal: spacing.sm },
   chips: { paddingHorizontal: spacing.lg },
   half: { flexBasis: '40%' },
   selected: { backgroundColor: colors.selectedBackground, borderColor: colors.primary, borderWidth: 2 },

@@ -56,7 +56,7 @@ export function OwnerLookupScreen({ route: { params } }: OwnerLookupScreenProps)
         />
       }
       announce
-      message="Check it, or register if you're new here."
+      message="New here?"
       title={`We couldn't find that ${usesPhone ? 'number' : 'address'}.`}
       tone="warning"
     />
