@@ -16,7 +16,9 @@ class DatabaseSetupError(RuntimeError):
 def get_database_url(database_name: str | None = None) -> str:
     """Return DATABASE_URL, optionally pointed at another database of the same server."""
     url = make_url(os.getenv("DATABASE_URL") or DEFAULT_DATABASE_URL)
-    return url.set(drivername="postgresql", database=database_name).render_as_string(hide_password=False)
+    url = url.set(drivername="postgresql", database=database_name)
+    # SQLAlchemy leaves a space in a password unescaped, which libpq refuses.
+    return url.render_as_string(hide_password=False).replace(" ", "%20")
 
 
 def create_database(database_url: str) -> None:
