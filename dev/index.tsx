@@ -4,7 +4,6 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-
 import { browserAdapters } from './stand-ins/browserAdapters';
 
 const isBrowser = Platform.OS === 'web';

@@ -1,7 +1,6 @@
 import type { CardEntryViewProps } from '@/adapters/types';
 import type { CSSProperties } from 'react';
 
-
 /** Never calls `onError`: a browser does not report the load errors of a cross-origin frame. */
 export function CardEntryView({ url }: CardEntryViewProps) {
   return <iframe src={url} style={frameStyle} title="Card entry" />;

@@ -1,4 +1,3 @@
-
 import type { DateTimePickerProps } from '@/adapters/types';
 import { Button } from '@/components/common';
 import { Sheet } from '@/components/modal';

@@ -1,4 +1,3 @@
-
 import type { LocalFile, PhotoCameraProps } from '@/adapters/types';
 import { colors } from '@/constants';
 import { type CSSProperties, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';

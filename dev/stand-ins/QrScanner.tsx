@@ -1,4 +1,3 @@
-
 import type { QrScannerProps } from '@/adapters/types';
 import { Icon } from '@/components/common';
 import { colors, radii, sizes, spacing, textStyles } from '@/constants';

@@ -6,8 +6,9 @@ import { Logo } from '@/components/layout';
 import { colors, radii, sizes, spacing } from '@/constants';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 
-import { LockButton } from './LockButton';
 import { useAdminSections } from '../hooks/useAdminSections';
+
+import { LockButton } from './LockButton';
 
 export function AdminSidebar({ activeScreen }: { activeScreen: string | undefined }) {
   const navigation = useStackNavigation();

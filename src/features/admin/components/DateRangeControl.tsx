@@ -6,8 +6,9 @@ import { colors, radii, sizes, spacing } from '@/constants';
 import { useToday } from '@/hooks/useWallClock';
 import { joinDetails } from '@/utils/text';
 
-import { DateRangeSheet } from './DateRangeSheet';
 import { type DateRange, findPreset, formatRange, listPresets, shiftRange } from '../dateRanges';
+
+import { DateRangeSheet } from './DateRangeSheet';
 
 type DateRangeControlProps = { range: DateRange; onChange: (range: DateRange) => void };
 

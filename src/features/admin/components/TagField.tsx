@@ -9,8 +9,9 @@ import { spacing } from '@/constants';
 import { type CatalogTags, getCatalogTagsOptions } from '@/services/api';
 import { toggleItem } from '@/utils/lists';
 
-import { NewTagSheet } from './NewTagSheet';
 import { formatTag, SUGGESTED_ROOM_TYPES, SUGGESTED_SKILL_TAGS } from '../tags';
+
+import { NewTagSheet } from './NewTagSheet';
 
 const tagKinds = {
   skillTags: {

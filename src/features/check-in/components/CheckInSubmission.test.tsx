@@ -15,6 +15,7 @@ import {
 } from '@/testing';
 
 import { createDraft } from '../checkInSteps';
+
 import { CheckInSubmission } from './CheckInSubmission';
 
 const GROOM_PATH = '/appointments/appointment-1/checkin';

@@ -9,6 +9,7 @@ import { type CheckInOption, getErrorMessage, isRefusal } from '@/services/api';
 
 import { type CheckInFailure, checkInOptions, type CheckInResult } from '../checkInRequests';
 import { type CheckInDraft, getPurposeName } from '../checkInSteps';
+
 import { VisitConfirmation } from './VisitConfirmation';
 
 /** Sends `draft` when it mounts, then shows who is checked in, and who is not and why. */

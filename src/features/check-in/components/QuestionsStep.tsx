@@ -9,6 +9,7 @@ import type { AnswerInput, MembershipQuestion, PetSummary } from '@/services/api
 import { formatCount } from '@/utils/text';
 
 import { buildAnswerSchema, getDefaultAnswerValues, listAnswers } from '../answerForm';
+
 import { QuestionField } from './QuestionField';
 
 type QuestionsStepProps = PropsWithChildren<{

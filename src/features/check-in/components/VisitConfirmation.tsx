@@ -7,8 +7,9 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { Visit } from '@/services/api';
 import { formatNameList } from '@/utils/text';
 
-import { LabeledTime } from './LabeledTime';
 import { describeAssignment } from '../assignmentText';
+
+import { LabeledTime } from './LabeledTime';
 
 type VisitConfirmationProps = PropsWithChildren<{
   visits: Visit[];

@@ -6,6 +6,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 import type { EnteredCard } from '../hooks/usePaymentMethods';
 import { formatCard } from '../paymentText';
+
 import { NewPinSheet } from './NewPinSheet';
 import type { TenderSheetProps } from './types';
 

@@ -10,6 +10,7 @@ import { type PaymentMethod, usePaymentMethods } from '../hooks/usePaymentMethod
 import { getPaymentStep } from '../paymentStep';
 import type { Purchase } from '../quotes';
 import type { TipAmounts } from '../tips';
+
 import { PaymentFailureNotice } from './PaymentFailureNotice';
 import { PaymentFooter } from './PaymentFooter';
 import { PaymentMethodList } from './PaymentMethodList';

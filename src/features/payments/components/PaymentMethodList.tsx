@@ -2,6 +2,7 @@ import { CheckMarkCard, Column, type IconName, IconTile } from '@/components/com
 
 import type { PaymentMethod } from '../hooks/usePaymentMethods';
 import { formatCard } from '../paymentText';
+
 import { RemoveCardButton } from './RemoveCardButton';
 
 type PaymentMethodListProps = {

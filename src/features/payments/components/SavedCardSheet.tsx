@@ -5,9 +5,10 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { usePinEntry } from '@/hooks/usePinEntry';
 import type { SavedCard } from '@/services/api';
 
+import { formatCard } from '../paymentText';
+
 import { RemoveCardButton } from './RemoveCardButton';
 import type { TenderSheetProps } from './types';
-import { formatCard } from '../paymentText';
 
 export function SavedCardSheet({ card, amount, onSubmit, onClose }: TenderSheetProps & { card: SavedCard }) {
   const { formatMoney } = useFormatters();

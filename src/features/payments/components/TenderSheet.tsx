@@ -1,8 +1,9 @@
+import type { PaymentMethod } from '../hooks/usePaymentMethods';
+
 import { DeskPaymentSheet } from './DeskPaymentSheet';
 import { NewCardSheet } from './NewCardSheet';
 import { SavedCardSheet } from './SavedCardSheet';
 import type { TenderSheetProps } from './types';
-import type { PaymentMethod } from '../hooks/usePaymentMethods';
 
 type MethodProps = { method: PaymentMethod; onEnterCard: () => void };
 

@@ -4,9 +4,10 @@ import { FieldFrame, type Option, OptionGroup } from '@/components/form';
 import type { PaymentQuote } from '@/services/api';
 import { formatNameList } from '@/utils/text';
 
-import { CustomTipSheet } from './CustomTipSheet';
 import type { Purchase } from '../quotes';
 import type { TipChoice } from '../tips';
+
+import { CustomTipSheet } from './CustomTipSheet';
 
 type TipValue = 'none' | 'custom' | number;
 

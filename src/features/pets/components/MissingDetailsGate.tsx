@@ -19,6 +19,7 @@ import { usePetForm } from '../hooks/usePetForm';
 import { usePets } from '../hooks/usePets';
 import { getGateErrors } from '../missingDetails';
 import type { PetFieldName } from '../petText';
+
 import { PetDetailField } from './PetDetailField';
 import { PetPortrait } from './PetPortrait';
 

@@ -3,9 +3,10 @@ import { useToday } from '@/hooks/useWallClock';
 import type { Membership, Pet } from '@/services/api';
 import { formatDate } from '@/utils/dates';
 
+import { describePet } from '../petText';
+
 import { DetailsBadge } from './DetailsBadge';
 import { PetPortrait } from './PetPortrait';
-import { describePet } from '../petText';
 
 type PetCardProps = {
   pet: Pet;

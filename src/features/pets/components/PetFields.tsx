@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/common';
 import { TextField } from '@/components/form';
 
+import type { PetForm } from '../hooks/usePetForm';
+
 import { PetDetailField } from './PetDetailField';
 import { SpeciesField } from './SpeciesField';
-import type { PetForm } from '../hooks/usePetForm';
 
 export function PetFields({ control }: Pick<PetForm, 'control'>) {
   return (

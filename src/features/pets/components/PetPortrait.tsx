@@ -3,8 +3,9 @@ import { Image, StyleSheet, View } from 'react-native';
 import { colors, radii } from '@/constants';
 import type { PetSummary } from '@/services/api';
 
-import { PhotoOverlay } from './PhotoOverlay';
 import { speciesImages } from '../speciesImages';
+
+import { PhotoOverlay } from './PhotoOverlay';
 
 type PetPortraitProps = {
   pet: Pick<PetSummary, 'species' | 'photoId'>;

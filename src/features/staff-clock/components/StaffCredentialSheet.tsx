@@ -3,9 +3,10 @@ import type { PropsWithChildren } from 'react';
 import { Sheet } from '@/components/modal';
 
 import type { PinOrBadge } from '../credential';
+import { useCredentialEntry } from '../hooks/useCredentialEntry';
+
 import { CredentialInput } from './CredentialInput';
 import { PinSubmitButton } from './PinSubmitButton';
-import { useCredentialEntry } from '../hooks/useCredentialEntry';
 
 type StaffCredentialSheetProps = PropsWithChildren<{
   title: string;

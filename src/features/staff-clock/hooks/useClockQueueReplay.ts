@@ -4,6 +4,7 @@ import { useIsOnline } from '@/stores/connectionStore';
 
 import { loadEventCount, useClockQueueStore } from '../clockQueue';
 import { replayQueue } from '../replayQueue';
+
 import { useClockQueue } from './useClockQueue';
 
 const RETRY_INTERVAL_MS = 15_000;

@@ -7,6 +7,7 @@ import { formatDuration } from '@/utils/dates';
 import { getFirstName, joinDetails } from '@/utils/text';
 
 import { useWalkInOptions } from '../hooks/useWalkInOptions';
+
 import { WalkInOptionCard } from './WalkInOptionCard';
 
 /** A whole step that lists the services for `pet`, with `children` under them. */

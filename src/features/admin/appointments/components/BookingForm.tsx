@@ -15,12 +15,13 @@ import {
 } from '@/services/api';
 import { formatPhone } from '@/utils/phones';
 
+import { useSlotSelection } from '../hooks/useSlotSelection';
+
 import { BookingConfirmation } from './BookingConfirmation';
 import { PetPicker } from './PetPicker';
 import { ServicePicker } from './ServicePicker';
 import { SlotFooter } from './SlotFooter';
 import { SlotPicker } from './SlotPicker';
-import { useSlotSelection } from '../hooks/useSlotSelection';
 
 export const BOOKING_TITLE = 'Book appointment';
 

@@ -8,8 +8,9 @@ import { useToday } from '@/hooks/useWallClock';
 import { useAdapters } from '@/providers/AdaptersContext';
 import { addDays, formatDate } from '@/utils/dates';
 
-import { WeekStrip } from './WeekStrip';
 import { listWeekDates } from '../weekDates';
+
+import { WeekStrip } from './WeekStrip';
 
 const monthFormat = new Intl.DateTimeFormat('en-US', { month: 'short', year: 'numeric', timeZone: 'UTC' });
 

@@ -5,9 +5,10 @@ import { spacing } from '@/constants';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import { joinDetails } from '@/utils/text';
 
+import type { DayColumn } from '../dayColumns';
+
 import { AgendaRow } from './AgendaRow';
 import { ColumnHeading } from './ColumnHeading';
-import type { DayColumn } from '../dayColumns';
 
 /** The phone's form of the time grid: one card for each column. */
 export function DayAgenda({ columns, date }: { columns: DayColumn[]; date: string }) {

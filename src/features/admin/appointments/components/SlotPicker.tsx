@@ -4,9 +4,10 @@ import { useToday } from '@/hooks/useWallClock';
 import type { Unavailability } from '@/services/api';
 import { addDays } from '@/utils/dates';
 
+import type { SlotSelection } from '../hooks/useSlotSelection';
+
 import { DateSwitcher } from './DateSwitcher';
 import { FreeTimeGrid } from './FreeTimeGrid';
-import type { SlotSelection } from '../hooks/useSlotSelection';
 
 export function SlotPicker({ selection }: { selection: SlotSelection }) {
   const { date, staffId, skilledStaff, freeTimesQuery, slot, selectDate, selectStaffId, selectStart } =

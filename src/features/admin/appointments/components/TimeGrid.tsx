@@ -7,11 +7,12 @@ import { useLocation } from '@/hooks/useLocation';
 import { useClockTime, useToday } from '@/hooks/useWallClock';
 import type { DayLayout } from '@/services/api';
 
+import type { DayColumn } from '../dayColumns';
+import { getMinuteOfDay, layOutBlocks, listGridHours, MINUTE_HEIGHT } from '../gridLayout';
+
 import { ColumnHeading } from './ColumnHeading';
 import { CurrentTimeLine, HourLines, TIME_AXIS_WIDTH } from './TimeAxis';
 import { TimeGridBlock } from './TimeGridBlock';
-import type { DayColumn } from '../dayColumns';
-import { getMinuteOfDay, layOutBlocks, listGridHours, MINUTE_HEIGHT } from '../gridLayout';
 
 const MIN_COLUMN_WIDTH = 164;
 const MIN_LANE_WIDTH = 110;

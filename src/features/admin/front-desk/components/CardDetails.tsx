@@ -9,8 +9,9 @@ import { PetPhotosSection } from '@/features/pets/components/PetPhotosSection';
 import type { BoardCardDetails } from '@/services/api';
 
 import { usePrimaryCardAction } from '../hooks/usePrimaryCardAction';
-import { ChargesSection } from './ChargesSection';
+
 import { BoardOwnerSection } from './BoardOwnerSection';
+import { ChargesSection } from './ChargesSection';
 import { PetOverviewCard } from './PetOverviewCard';
 import { ScheduleSection } from './ScheduleSection';
 

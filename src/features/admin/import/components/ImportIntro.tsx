@@ -1,9 +1,10 @@
 import { Button, IconTile, ListGroup, ListRow, Notice, Text } from '@/components/common';
 import { useIsOnline } from '@/stores/connectionStore';
 
-import { ImportFrame } from './ImportFrame';
 import type { FileUpload } from '../hooks/useFileUpload';
 import { MAX_FILE_MEGABYTES } from '../uploadCsvFile';
+
+import { ImportFrame } from './ImportFrame';
 
 const FILE_FACTS = [
   {

@@ -6,6 +6,7 @@ import { SplitColumns } from '@/features/admin/components/SplitColumns';
 import type { ImportReport } from '@/services/api';
 
 import { formatOwnersAndPets } from '../importText';
+
 import { AnotherFileButton } from './AnotherFileButton';
 import { ImportAnswers } from './ImportAnswers';
 import { ImportColumns } from './ImportColumns';

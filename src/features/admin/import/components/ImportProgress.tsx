@@ -5,8 +5,9 @@ import { Column, ErrorNotice, IconTile, Text } from '@/components/common';
 import { colors, radii, spacing } from '@/constants';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { ImportFrame } from './ImportFrame';
 import type { ImportJob } from '../hooks/useImportJob';
+
+import { ImportFrame } from './ImportFrame';
 
 const phases = {
   preview: {

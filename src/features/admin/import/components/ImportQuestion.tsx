@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button, CheckMarkCard, Column, ErrorNotice, Text } from '@/components/common';
 
 import { type ImportOptionName, importQuestions } from '../importQuestions';
+
 import { AnotherFileButton } from './AnotherFileButton';
 import { ImportFrame, type ImportStepProps } from './ImportFrame';
 

@@ -2,10 +2,11 @@ import { Button, IllustratedMessage } from '@/components/common';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ImportReport } from '@/services/api';
 
+import { formatOwnersAndPets } from '../importText';
+
 import { AnotherFileButton } from './AnotherFileButton';
 import { ImportFrame, type ImportStepProps } from './ImportFrame';
 import { SkippedRows } from './SkippedRows';
-import { formatOwnersAndPets } from '../importText';
 
 type ImportResultProps = ImportStepProps & { report: ImportReport; onDone: () => void };
 

@@ -8,8 +8,9 @@ import { type PaymentDetails, type Refund, resendReceiptMutation } from '@/servi
 import { useIsOnline } from '@/stores/connectionStore';
 import { isZeroAmount } from '@/utils/money';
 
-import { RefundSheet } from './RefundSheet';
 import { useRefund } from '../hooks/useRefund';
+
+import { RefundSheet } from './RefundSheet';
 
 /** The buttons of a succeeded payment, under the outcome of the one that was used last. */
 export function PaymentActions({ payment }: { payment: PaymentDetails }) {

@@ -13,6 +13,7 @@ import { getPaymentTotalsOptions, listPayments, listPaymentsInfiniteQueryKey } f
 import { formatDay } from '@/utils/dates';
 
 import { buildListItems, type PaymentListItem } from '../paymentListItems';
+
 import { PaymentRow } from './PaymentRow';
 import { PaymentTotalsCards } from './PaymentTotalsCards';
 

@@ -8,6 +8,7 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import { pinText } from '@/utils/validation';
 
 import { saveSettings } from '../saveSettings';
+
 import type { SettingSheetProps } from './SettingValueRow';
 
 const PIN_INPUT_PROPS = { keyboardType: 'number-pad', maxLength: 6, secureTextEntry: true } as const;

@@ -4,6 +4,7 @@ import { zLocationChanges } from '@/services/api';
 
 import { saveSettings } from '../saveSettings';
 import { formatTimeout } from '../settingsText';
+
 import type { SettingSheetProps } from './SettingValueRow';
 
 const PRESET_TIMEOUTS_SEC = [30, 60, 90, 120, 300, 600];

@@ -2,11 +2,12 @@ import { ListGroup, Section } from '@/components/common';
 import { useStackNavigation } from '@/hooks/useStackNavigation';
 import type { LocationSettings } from '@/services/api';
 
+import { formatTimeout } from '../settingsText';
+
 import { AdminPinSheet } from './AdminPinSheet';
 import { IdleTimeoutSheet } from './IdleTimeoutSheet';
 import { EditableSettingRow, SettingValueRow } from './SettingValueRow';
 import { WaiverSheet } from './WaiverSheet';
-import { formatTimeout } from '../settingsText';
 
 export function KioskSettings({ settings }: { settings: LocationSettings }) {
   const navigation = useStackNavigation();

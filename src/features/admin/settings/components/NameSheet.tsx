@@ -3,6 +3,7 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import { zLocationChanges } from '@/services/api';
 
 import { saveSettings } from '../saveSettings';
+
 import type { SettingSheetProps } from './SettingValueRow';
 
 const nameSchema = zLocationChanges.pick({ name: true });

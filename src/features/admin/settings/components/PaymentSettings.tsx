@@ -2,11 +2,12 @@ import { ListGroup, Section } from '@/components/common';
 import type { LocationSettings } from '@/services/api';
 import { joinDetails } from '@/utils/text';
 
+import { useRegionLabel } from '../hooks/useRegionLabel';
+
 import { CurrencySheet } from './RegionSheets';
 import { EditableSettingRow, SettingValueRow } from './SettingValueRow';
 import { TaxRateSheet } from './TaxRateSheet';
 import { TipsSheet } from './TipsSheet';
-import { useRegionLabel } from '../hooks/useRegionLabel';
 
 export function PaymentSettings({ settings }: { settings: LocationSettings }) {
   const currency = useRegionLabel('currencies', settings.currency);

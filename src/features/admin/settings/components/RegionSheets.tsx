@@ -8,6 +8,7 @@ import type { RegionOptions } from '@/services/api';
 import { timeZoneName } from '@/utils/validation';
 
 import { saveSettings } from '../saveSettings';
+
 import type { SettingSheetProps } from './SettingValueRow';
 
 type RegionSheetProps = SettingSheetProps & {

@@ -3,11 +3,12 @@ import { useStackNavigation } from '@/hooks/useStackNavigation';
 import type { LocationSettings } from '@/services/api';
 import { formatTimeZone } from '@/utils/timeZones';
 
+import { useRegionLabel } from '../hooks/useRegionLabel';
+import { describeOpeningHours } from '../settingsText';
+
 import { NameSheet } from './NameSheet';
 import { CountrySheet, TimeZoneSheet } from './RegionSheets';
 import { EditableSettingRow, SettingValueRow } from './SettingValueRow';
-import { useRegionLabel } from '../hooks/useRegionLabel';
-import { describeOpeningHours } from '../settingsText';
 
 export function SalonSettings({ settings }: { settings: LocationSettings }) {
   const navigation = useStackNavigation();

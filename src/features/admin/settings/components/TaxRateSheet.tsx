@@ -5,6 +5,7 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import { decimalText } from '@/utils/validation';
 
 import { saveSettings } from '../saveSettings';
+
 import type { SettingSheetProps } from './SettingValueRow';
 
 const taxRateSchema = z.object({ taxRate: decimalText });

@@ -8,8 +8,9 @@ import { useAdapters } from '@/providers/AdaptersContext';
 import { getStaffBadgeOptions, regenerateStaffBadge } from '@/services/api';
 import { queryClient } from '@/services/queryClient';
 
-import { BadgePreview } from './BadgePreview';
 import { buildBadgeHtml } from '../badgeHtml';
+
+import { BadgePreview } from './BadgePreview';
 
 export function BadgeCard({ staffId }: { staffId: string }) {
   const { printHtml } = useAdapters();
