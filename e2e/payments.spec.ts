@@ -78,7 +78,10 @@ test('a response that misses the timeout gives one charge and Success', async ({
 
   await payByNewCard(page, '$75.00');
 
-  await expect(getText(page, 'Processing your payment')).toBeVisible();
+  const heading = getText(page, 'Processing your payment');
+  await expect
+    .poll(() => heading.evaluate((element) => element.checkVisibility({ opacityProperty: true })))
+    .toBe(true);
   await expect(getButton(page, 'Start over')).toBeHidden();
   await checkScreen(page, 'payment-processing');
   await expect(getText(page, 'Paid $75.00')).toBeVisible({ timeout: 30_000 });

@@ -49,7 +49,11 @@ function ProcessingStatus() {
   const { title, message } = isLongWait ? LONG_WAIT_TEXT : PROCESSING_TEXT;
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withDelay(FADE_DELAY_MS, withTiming(1), ReduceMotion.Never)), [opacity]);
+  useEffect(() => {
+    // The delay applies under reduced motion too. Without its own setting, the fade would inherit that.
+    const fadeIn = withTiming(1, { reduceMotion: ReduceMotion.System });
+    opacity.set(withDelay(FADE_DELAY_MS, fadeIn, ReduceMotion.Never));
+  }, [opacity]);
   useAnnouncement(`${title}. ${message}`);
 
   const footer = isLongWait && (
