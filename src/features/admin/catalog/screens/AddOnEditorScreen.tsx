@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { FieldRow, FormCard, TextField } from '@/components/form';
+import { FormCard } from '@/components/form';
 import { DestructiveAction } from '@/components/modal';
 import { EditorScreen } from '@/features/admin/components/EditorScreen';
 import { TagField } from '@/features/admin/components/TagField';
@@ -16,7 +16,7 @@ import {
 } from '@/services/api';
 import { decimalText, integerText } from '@/utils/validation';
 
-import { PriceField } from '../components/CatalogFields';
+import { NamePriceDurationCard } from '../components/NamePriceDurationCard';
 
 const addOnSchema = zAddOnInput.omit({ serviceId: true }).extend({
   price: decimalText,
@@ -44,7 +44,7 @@ export function AddOnEditorScreen({ route }: AddOnEditorScreenProps) {
         : createAddOn({ body: { ...body, serviceId: service.id } }),
     onSuccess: navigation.goBack,
   });
-  const { control, setFocus } = form;
+  const { control } = form;
 
   return (
     <EditorScreen
@@ -53,19 +53,7 @@ export function AddOnEditorScreen({ route }: AddOnEditorScreenProps) {
       subtitle={`For ${service.name}`}
       title={addOn ? 'Edit add-on' : 'New add-on'}
     >
-      <FormCard>
-        <TextField control={control} label="Name" name="name" onNext={() => setFocus('price')} />
-        <FieldRow>
-          <PriceField control={control} label="Price" name="price" onNext={() => setFocus('durationMin')} />
-          <TextField
-            control={control}
-            keyboardType="number-pad"
-            label="Duration"
-            name="durationMin"
-            suffix="min"
-          />
-        </FieldRow>
-      </FormCard>
+      <NamePriceDurationCard form={form} />
       <FormCard>
         <TagField control={control} kind="skillTags" label="Skill needed" name="skillTag" />
       </FormCard>

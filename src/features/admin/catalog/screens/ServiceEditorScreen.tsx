@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import { FieldRow, FormCard, TextField } from '@/components/form';
+import { FormCard } from '@/components/form';
 import { DestructiveAction } from '@/components/modal';
 import { EditorScreen } from '@/features/admin/components/EditorScreen';
 import { TagField } from '@/features/admin/components/TagField';
@@ -15,7 +15,8 @@ import {
 } from '@/services/api';
 import { decimalText, integerText, REQUIRED_MESSAGE } from '@/utils/validation';
 
-import { PriceField, RequiredPetFieldsField } from '../components/CatalogFields';
+import { RequiredPetFieldsField } from '../components/CatalogFields';
+import { NamePriceDurationCard } from '../components/NamePriceDurationCard';
 
 const serviceSchema = zServiceInput.extend({
   price: decimalText,
@@ -42,7 +43,7 @@ export function ServiceEditorScreen({ route }: StaticScreenProps<{ service?: Adm
     onSuccess: ({ data }) =>
       service ? navigation.goBack() : navigation.replace('ServiceDetails', { serviceId: data.id }),
   });
-  const { control, setFocus } = form;
+  const { control } = form;
 
   return (
     <EditorScreen
@@ -51,19 +52,7 @@ export function ServiceEditorScreen({ route }: StaticScreenProps<{ service?: Adm
       subtitle={service && 'Pets already checked in keep their price.'}
       title={service ? 'Edit service' : 'New service'}
     >
-      <FormCard>
-        <TextField control={control} label="Name" name="name" onNext={() => setFocus('price')} />
-        <FieldRow>
-          <PriceField control={control} label="Price" name="price" onNext={() => setFocus('durationMin')} />
-          <TextField
-            control={control}
-            keyboardType="number-pad"
-            label="Duration"
-            name="durationMin"
-            suffix="min"
-          />
-        </FieldRow>
-      </FormCard>
+      <NamePriceDurationCard form={form} />
       <FormCard>
         <TagField
           control={control}
